@@ -1,0 +1,2 @@
+class FakeCoach:
+    """A scripted language model."""

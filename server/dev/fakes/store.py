@@ -1,0 +1,5 @@
+class FakeStore:
+    """Accepts fake purchases."""
+
+    def __init__(self, database_url: str) -> None:
+        self.database_url = database_url

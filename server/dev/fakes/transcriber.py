@@ -1,0 +1,2 @@
+class FakeTranscriber:
+    """Returns a fixed transcript."""

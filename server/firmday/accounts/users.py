@@ -1,0 +1,26 @@
+"""Reads of the authenticated user's row, shared by every feature."""
+
+from typing import NoReturn
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firmday.accounts.errors import AccountDeletedError, InvalidTokenError
+from firmday.accounts.models import DeletedUser, User
+
+
+async def get_user(session: AsyncSession, user_id: UUID) -> User:
+    user = await session.get(User, user_id, populate_existing=True)
+    return user or await raise_missing_user(session, user_id)
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    """Lock the user's row until the transaction ends. Every write to synced data starts here."""
+    user = await session.get(User, user_id, with_for_update=True, populate_existing=True)
+    return user or await raise_missing_user(session, user_id)
+
+
+async def raise_missing_user(session: AsyncSession, user_id: UUID) -> NoReturn:
+    if await session.get(DeletedUser, user_id):
+        raise AccountDeletedError("the account of this token was deleted")
+    raise InvalidTokenError("the user of this token does not exist")

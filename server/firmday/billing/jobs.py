@@ -1,0 +1,3 @@
+from firmday.scheduling import PeriodicJob
+
+JOBS: list[PeriodicJob] = []

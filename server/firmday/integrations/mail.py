@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class Mailer(Protocol):
+    """Sends e-mail."""

@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class Store(Protocol):
+    """Reads subscriptions from an app store."""

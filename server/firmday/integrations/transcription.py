@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class Transcriber(Protocol):
+    """Converts audio to text."""

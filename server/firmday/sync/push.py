@@ -1,0 +1,121 @@
+"""`POST /sync`: applies a batch of mutations in order, each once, in one transaction."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from firmday.accounts.models import User
+from firmday.accounts.users import lock_user
+from firmday.clock import get_current_time
+from firmday.decisions.models import Decision, DecisionStatus, DeletedDecision
+from firmday.sync.decision_changes import (
+    MutationRejectedError,
+    apply_decision_mutation,
+    require_status,
+)
+from firmday.sync.models import ProcessedMutation, RejectionCode
+from firmday.sync.mutations import (
+    DecisionMutation,
+    DeleteDecision,
+    InvalidMutation,
+    Mutation,
+    SaveDecisionType,
+    UpdateUser,
+)
+from firmday.sync.schemas import MutationResult
+from firmday.sync.user_changes import save_decision_type, update_user
+from firmday.versioning import allocate_version
+
+Batch = Sequence[Mutation | InvalidMutation]
+
+
+async def push_mutations(
+    session: AsyncSession, user_id: UUID, batch: Batch
+) -> list[MutationResult]:
+    async with session.begin():
+        user = await lock_user(session, user_id)
+        rejection_codes = await load_rejection_codes(session, user_id, batch)
+        decisions = await load_decisions(session, user_id, batch)
+        for mutation in batch:
+            if mutation.id in rejection_codes:
+                continue
+            try:
+                await apply_mutation(session, user, decisions, mutation)
+                code = None
+            except MutationRejectedError as rejection:
+                code = rejection.code
+            rejection_codes[mutation.id] = code
+            session.add(ProcessedMutation(user_id=user_id, id=mutation.id, rejection_code=code))
+    return [build_result(mutation.id, rejection_codes[mutation.id]) for mutation in batch]
+
+
+def build_result(mutation_id: UUID, code: RejectionCode | None) -> MutationResult:
+    return MutationResult(id=mutation_id, status="rejected" if code else "applied", code=code)
+
+
+async def load_rejection_codes(
+    session: AsyncSession, user_id: UUID, batch: Batch
+) -> dict[UUID, RejectionCode | None]:
+    """Return the stored result of each mutation in `batch` that was processed before."""
+    rows = await session.execute(
+        select(ProcessedMutation.id, ProcessedMutation.rejection_code).where(
+            ProcessedMutation.user_id == user_id,
+            ProcessedMutation.id.in_([mutation.id for mutation in batch]),
+        )
+    )
+    return {row.id: row.rejection_code for row in rows}
+
+
+async def load_decisions(
+    session: AsyncSession, user_id: UUID, batch: Batch
+) -> dict[UUID, Decision]:
+    decision_ids = {item.decision_id for item in batch if isinstance(item, DecisionMutation)}
+    decisions = await session.scalars(
+        select(Decision)
+        .where(Decision.user_id == user_id, Decision.id.in_(decision_ids))
+        .options(
+            joinedload(Decision.tasks), joinedload(Decision.reopens), joinedload(Decision.outcome)
+        )
+    )
+    return {decision.id: decision for decision in decisions.unique()}
+
+
+async def apply_mutation(
+    session: AsyncSession,
+    user: User,
+    decisions: dict[UUID, Decision],
+    mutation: Mutation | InvalidMutation,
+) -> None:
+    match mutation:
+        case InvalidMutation():
+            raise MutationRejectedError(RejectionCode.INVALID_MUTATION)
+        case UpdateUser():
+            update_user(user, mutation)
+        case SaveDecisionType():
+            await save_decision_type(session, user, mutation, get_current_time())
+        case DeleteDecision():
+            await delete_decision(session, user, decisions, mutation.decision_id)
+        case _:
+            decision = decisions.get(mutation.decision_id)
+            if decision is None:
+                raise MutationRejectedError(RejectionCode.DECISION_NOT_FOUND)
+            apply_decision_mutation(decision, mutation, get_current_time())
+            decision.version = allocate_version(user)
+
+
+async def delete_decision(
+    session: AsyncSession, user: User, decisions: dict[UUID, Decision], decision_id: UUID
+) -> None:
+    """Record the id even when no decision has it: its first message may still be in flight."""
+    if decision := decisions.get(decision_id):
+        require_status(decision, DecisionStatus.DRAFT, DecisionStatus.ABANDONED)
+        await session.delete(decisions.pop(decision_id))
+    await session.execute(
+        insert(DeletedDecision)
+        .values(user_id=user.id, id=decision_id, version=allocate_version(user))
+        .on_conflict_do_nothing()
+    )

@@ -1,0 +1,25 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from firmday.dependencies import DatabaseSession, UserId
+from firmday.sync import pull, push
+from firmday.sync.schemas import MutationBatch, MutationResults, SyncPage
+
+router = APIRouter(tags=["sync"])
+
+
+@router.get("/sync")
+async def pull_changes(
+    user_id: UserId, session: DatabaseSession, since: Annotated[int, Query(ge=0, lt=2**53)] = 0
+) -> SyncPage:
+    """Return at most 500 records whose version is above `since`."""
+    return await pull.pull_changes(session, user_id, since)
+
+
+@router.post("/sync")
+async def push_mutations(
+    body: MutationBatch, user_id: UserId, session: DatabaseSession
+) -> MutationResults:
+    """Apply the mutations in order. A repeated id receives its first result."""
+    return MutationResults(results=await push.push_mutations(session, user_id, body.mutations))
