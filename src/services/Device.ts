@@ -1,0 +1,17 @@
+/** Describes the app and the kind of device. It identifies neither the device nor the user. */
+export type DeviceInfo = {
+  appVersion: string;
+  buildNumber: string;
+  systemName: string;
+  systemVersion: string;
+  model: string;
+};
+
+export interface Device {
+  getInfo(): DeviceInfo;
+  /** Returns the IANA name of the current time zone. */
+  getTimeZone(): string;
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+}
