@@ -1,6 +1,7 @@
 """FastAPI dependencies. They are coroutines so that FastAPI does not run them in a thread."""
 
 from collections.abc import AsyncIterator
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID
 
@@ -32,8 +33,16 @@ async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession
 
 
 async def get_client_address(request: Request) -> str:
-    """Return the peer address, which uvicorn takes from X-Forwarded-For of a trusted proxy."""
-    return request.client.host if request.client else "unknown"
+    """Return the peer address, which uvicorn takes from X-Forwarded-For of a trusted proxy.
+
+    An IPv6 subscriber controls a whole /64, so that network counts as one address.
+    """
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((address.packed, 64), strict=False))
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
@@ -52,4 +61,15 @@ async def get_user_id(credentials: BearerCredentials, settings: AppSettings) -> 
     return decode_token(credentials.credentials, settings.token_secret)
 
 
+async def get_optional_user_id(
+    credentials: BearerCredentials, settings: AppSettings
+) -> UUID | None:
+    """Return None for an invalid token as for a missing one."""
+    try:
+        return await get_user_id(credentials, settings)
+    except InvalidTokenError:
+        return None
+
+
 UserId = Annotated[UUID, Depends(get_user_id)]
+OptionalUserId = Annotated[UUID | None, Depends(get_optional_user_id)]

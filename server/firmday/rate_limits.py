@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from hashlib import sha256
 from http import HTTPStatus
 
-from sqlalchemy import case
+from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -64,3 +64,12 @@ async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, subject: s
             f"{limit.name} limit of {limit.max_requests} per {limit.window} exceeded",
             headers={"Retry-After": str(retry_after_seconds)},
         )
+
+
+async def refund_rate_limit(session: AsyncSession, limit: RateLimit, subject: str) -> None:
+    """Uncount a request that failed through no fault of the client."""
+    await session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key_hash == limit.hash_key(subject))
+        .values(request_count=RateLimitCounter.request_count - 1)
+    )

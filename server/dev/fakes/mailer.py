@@ -1,2 +1,11 @@
+from firmday.integrations.mail import Mail
+
+
 class FakeMailer:
-    """Records mail."""
+    """Records mail in memory, oldest first."""
+
+    def __init__(self) -> None:
+        self.sent_mails: list[Mail] = []
+
+    async def send_mail(self, mail: Mail) -> None:
+        self.sent_mails.append(mail)

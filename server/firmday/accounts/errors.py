@@ -11,3 +11,23 @@ class InvalidTokenError(ApiError):
 class AccountDeletedError(ApiError):
     status = HTTPStatus.UNAUTHORIZED
     code = "account_deleted"
+
+
+class InvalidEmailError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_email"
+
+
+class WrongCodeError(ApiError):
+    status = HTTPStatus.BAD_REQUEST
+    code = "wrong_code"
+
+
+class CodeExpiredError(ApiError):
+    status = HTTPStatus.BAD_REQUEST
+    code = "code_expired"
+
+
+class MailUnavailableError(ApiError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "mail_unavailable"

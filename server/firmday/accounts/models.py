@@ -27,6 +27,11 @@ class CommitTrigger(StrEnum):
     DIALOGUE = "dialogue"
 
 
+class CodePurpose(StrEnum):
+    SIGN_IN = "sign_in"
+    DELETE_ACCOUNT = "delete_account"
+
+
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (
@@ -76,3 +81,16 @@ class DeletedUser(Base):
     __tablename__ = "deleted_users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class EmailCode(Base):
+    """The latest code sent to an address. Both are stored as hashes."""
+
+    __tablename__ = "email_codes"
+    __table_args__ = (CheckConstraint("attempt_count >= 0", name="attempt_count"),)
+
+    email_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

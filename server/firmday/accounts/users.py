@@ -3,6 +3,7 @@
 from typing import NoReturn
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firmday.accounts.errors import AccountDeletedError, InvalidTokenError
@@ -18,6 +19,18 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     """Lock the user's row until the transaction ends. Every write to synced data starts here."""
     user = await session.get(User, user_id, with_for_update=True, populate_existing=True)
     return user or await raise_missing_user(session, user_id)
+
+
+async def lock_users(session: AsyncSession, condition: ColumnElement[bool]) -> dict[UUID, User]:
+    """Lock the matching rows in id order, so that two callers cannot deadlock."""
+    users = await session.scalars(
+        select(User)
+        .where(condition)
+        .order_by(User.id)
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    )
+    return {user.id: user for user in users}
 
 
 async def raise_missing_user(session: AsyncSession, user_id: UUID) -> NoReturn:
