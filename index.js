@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
-import { AppRegistry } from 'react-native';
+import 'react-native-get-random-values';
 import { App } from './App';
-import { name as appName } from './app.json';
+import { createDeviceServices } from './src/native/createDeviceServices';
+import { registerApp } from './src/native/registerApp';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createDeviceServices();
+
+registerApp(() => <App services={services} />);

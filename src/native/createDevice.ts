@@ -1,0 +1,25 @@
+import { Linking } from 'react-native';
+import {
+  getBuildNumber,
+  getModel,
+  getSystemName,
+  getSystemVersion,
+  getVersion,
+} from 'react-native-device-info';
+import { openSettings } from 'react-native-permissions';
+import type { Device } from '../services/Device';
+
+export function createDevice(): Device {
+  return {
+    getInfo: () => ({
+      appVersion: getVersion(),
+      buildNumber: getBuildNumber(),
+      systemName: getSystemName(),
+      systemVersion: getSystemVersion(),
+      model: getModel(),
+    }),
+    getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    openSettings: () => openSettings('application'),
+    openUrl: url => Linking.openURL(url),
+  };
+}

@@ -1,0 +1,33 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Share } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import FileShare from 'react-native-share';
+import type { Sharing, TextFile } from '../services/Sharing';
+
+async function shareFile({ name, mimeType, content }: TextFile): Promise<void> {
+  // On Android the receiving app reads the file after `open` resolves, so the
+  // file stays in the cache until the next export.
+  const directory = `${BlobUtil.fs.dirs.CacheDir}/exports`;
+  if (await BlobUtil.fs.exists(directory)) {
+    await BlobUtil.fs.unlink(directory);
+  }
+  await BlobUtil.fs.mkdir(directory);
+
+  const path = `${directory}/${name}`;
+  await BlobUtil.fs.writeFile(path, content, 'utf8');
+  await FileShare.open({
+    url: encodeURI(`file://${path}`),
+    type: mimeType,
+    failOnCancel: false,
+  });
+}
+
+export function createSharing(): Sharing {
+  return {
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    shareFile,
+    copyText: text => Clipboard.setString(text),
+  };
+}
