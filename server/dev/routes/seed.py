@@ -12,7 +12,9 @@ from dev.sample_data.history import build_history_scenario
 from dev.sample_data.rows import SampleDecision, build_rows
 from firmday.accounts.users import lock_user
 from firmday.clock import get_current_time
+from firmday.decisions.models import Decision, DecisionStatus
 from firmday.dependencies import DatabaseSession, UserId
+from firmday.reminders.service import replace_reminders
 from firmday.schemas import Schema
 from firmday.versioning import allocate_version
 
@@ -49,5 +51,12 @@ async def seed_decisions(body: SeedRequest, user_id: UserId, session: DatabaseSe
         if body.is_pro:
             user.pro_expires_at = now + timedelta(days=30)
         user.version = allocate_version(user)
-        for model, rows in build_rows(user, samples).items():
+        rows_by_model = build_rows(user, samples)
+        for model, rows in rows_by_model.items():
             await session.execute(insert(model).execution_options(render_nulls=True), rows)
+        deadlines = {
+            row["id"]: row["deadline"]
+            for row in rows_by_model[Decision]
+            if row["status"] == DecisionStatus.LOCKED
+        }
+        await replace_reminders(session, user, deadlines)

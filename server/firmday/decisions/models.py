@@ -127,6 +127,7 @@ class Decision(Base):
     __tablename__ = "decisions"
     __table_args__ = (
         Index(None, "user_id", "version"),
+        Index(None, "last_message_at", postgresql_where="status = 'draft'"),
         build_length_check("title", 1, limits.MAX_TITLE_LENGTH),
         build_length_check("chosen_option", 1, limits.MAX_OPTION_LENGTH),
         build_length_check("reasoning", 0, limits.MAX_LONG_TEXT_LENGTH),

@@ -122,8 +122,16 @@ def create_task(decision: Decision, mutation: mutations.CreateTask) -> None:
     if len(decision.tasks) >= limits.MAX_TASK_COUNT:
         raise MutationRejectedError(RejectionCode.TASK_LIMIT_EXCEEDED)
     position = max((task.position for task in decision.tasks), default=-1) + 1
+    # Every column is set: if this batch deleted the same id, SQLAlchemy updates the old row.
     decision.tasks.append(
-        Task(id=mutation.task_id, title=mutation.title, position=position, done=False)
+        Task(
+            id=mutation.task_id,
+            title=mutation.title,
+            position=position,
+            done=False,
+            done_at=None,
+            **dict.fromkeys(CALENDAR_FIELDS),
+        )
     )
 
 

@@ -12,6 +12,7 @@ from firmday.accounts.models import User
 from firmday.accounts.users import lock_user
 from firmday.clock import get_current_time
 from firmday.decisions.models import Decision, DecisionStatus, DeletedDecision
+from firmday.reminders.push_tokens import lock_token_holders
 from firmday.sync.decision_changes import (
     MutationRejectedError,
     apply_decision_mutation,
@@ -26,6 +27,7 @@ from firmday.sync.mutations import (
     SaveDecisionType,
     UpdateUser,
 )
+from firmday.sync.reminder_changes import get_reminder_state, update_reminders
 from firmday.sync.schemas import MutationResult
 from firmday.sync.user_changes import save_decision_type, update_user
 from firmday.versioning import allocate_version
@@ -37,9 +39,12 @@ async def push_mutations(
     session: AsyncSession, user_id: UUID, batch: Batch
 ) -> list[MutationResult]:
     async with session.begin():
+        if tokens := get_push_tokens(batch):
+            await lock_token_holders(session, user_id, tokens)
         user = await lock_user(session, user_id)
         rejection_codes = await load_rejection_codes(session, user_id, batch)
         decisions = await load_decisions(session, user_id, batch)
+        reminder_state = get_reminder_state(user, decisions)
         for mutation in batch:
             if mutation.id in rejection_codes:
                 continue
@@ -50,7 +55,19 @@ async def push_mutations(
                 code = rejection.code
             rejection_codes[mutation.id] = code
             session.add(ProcessedMutation(user_id=user_id, id=mutation.id, rejection_code=code))
+        await update_reminders(session, user, decisions, reminder_state)
     return [build_result(mutation.id, rejection_codes[mutation.id]) for mutation in batch]
+
+
+def get_push_tokens(batch: Batch) -> set[str]:
+    return {item.push_token for item in batch if isinstance(item, UpdateUser) and item.push_token}
+
+
+def discard_push_tokens(batch: Batch) -> None:
+    """A server that cannot push stores no token, so that devices schedule reminders locally."""
+    for mutation in batch:
+        if isinstance(mutation, UpdateUser) and mutation.push_token:
+            mutation.push_token = None
 
 
 def build_result(mutation_id: UUID, code: RejectionCode | None) -> MutationResult:
@@ -94,7 +111,7 @@ async def apply_mutation(
         case InvalidMutation():
             raise MutationRejectedError(RejectionCode.INVALID_MUTATION)
         case UpdateUser():
-            update_user(user, mutation)
+            await update_user(session, user, mutation)
         case SaveDecisionType():
             await save_decision_type(session, user, mutation, get_current_time())
         case DeleteDecision():
@@ -114,8 +131,12 @@ async def delete_decision(
     if decision := decisions.get(decision_id):
         require_status(decision, DecisionStatus.DRAFT, DecisionStatus.ABANDONED)
         await session.delete(decisions.pop(decision_id))
+    # A repeat takes the new version too: a version without a record is one no cursor can reach.
+    version = allocate_version(user)
     await session.execute(
         insert(DeletedDecision)
-        .values(user_id=user.id, id=decision_id, version=allocate_version(user))
-        .on_conflict_do_nothing()
+        .values(user_id=user.id, id=decision_id, version=version)
+        .on_conflict_do_update(
+            index_elements=[DeletedDecision.user_id, DeletedDecision.id], set_={"version": version}
+        )
     )

@@ -2,11 +2,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from firmday.dependencies import DatabaseSession, UserId
-from firmday.sync import pull, push
+from firmday.dependencies import AppIntegrations, DatabaseSession, UserId
+from firmday.sync import events, pull, push
 from firmday.sync.schemas import MutationBatch, MutationResults, SyncPage
 
 router = APIRouter(tags=["sync"])
+router.include_router(events.router)
 
 
 @router.get("/sync")
@@ -19,7 +20,9 @@ async def pull_changes(
 
 @router.post("/sync")
 async def push_mutations(
-    body: MutationBatch, user_id: UserId, session: DatabaseSession
+    body: MutationBatch, user_id: UserId, session: DatabaseSession, integrations: AppIntegrations
 ) -> MutationResults:
     """Apply the mutations in order. A repeated id receives its first result."""
+    if integrations.push_sender is None:
+        push.discard_push_tokens(body.mutations)
     return MutationResults(results=await push.push_mutations(session, user_id, body.mutations))
