@@ -15,3 +15,7 @@ class PeriodicJob:
 
     run: Callable[[SessionFactory, Integrations], Coroutine[Any, Any, None]]
     interval: timedelta
+
+    @property
+    def name(self) -> str:
+        return f"{self.run.__module__}.{self.run.__name__}"
