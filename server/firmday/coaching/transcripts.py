@@ -52,7 +52,7 @@ def parse_clip(content: bytes) -> AudioClip:
     if media_type not in FILE_NAMES_BY_MEDIA_TYPE or not audio.channels:
         raise UnsupportedAudioError("file is not m4a or wav audio")
     if not audio.duration:
-        raise ClipEmptyError("file has no audio samples")
+        raise ClipEmptyError("file declares a duration of 0 s")
     if audio.duration > limits.MAX_CLIP_SECONDS + DURATION_TOLERANCE_SECONDS:
         raise ClipTooLongError(
             f"clip duration {audio.duration:.1f} s exceeds maximum {limits.MAX_CLIP_SECONDS} s"

@@ -2,8 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.builders import build_lock, build_mutation
-from tests.support.coaching import send_message, start_decision
+from tests.support.builders import build_lock
+from tests.support.coaching import lock_and_reopen, send_message, start_decision
 
 ANSWERS = [
     "Should I raise the team plan to $49 or stay at $29? It has been on my list since June.",
@@ -55,12 +55,8 @@ async def test_asks_one_question_whatever_the_text(device, text):
 
 async def test_quotes_the_reopen_reason(device):
     decision_id = await start_decision(device)
-    lock = build_lock(decision_id)
     reason = "Two customers left"
-    reopen = build_mutation(
-        "reopenDecision", decisionId=decision_id, lockId=lock["id"], reason=reason
-    )
-    await device.push(lock, reopen)
+    await lock_and_reopen(device, decision_id, reason)
 
     response = await send_message(device, decision_id)
 
@@ -74,3 +70,10 @@ async def test_suggests_four_tasks(device):
     response = await device.post(f"/decisions/{decision_id}/tasks/suggest")
 
     assert len(response.json()["titles"]) == 4
+
+
+async def test_status_route_reports_which_integrations_are_fake(client):
+    response = await client.get("/dev/coach")
+
+    # This package replaces the language model with ScriptedModel.
+    assert response.json() == {"isCoachFake": False, "isTranscriberFake": True}
