@@ -66,4 +66,8 @@ async def recheck_subscription(
         logger.warning("%s re-check failed: %s", subscription.store, error)
         await subscriptions.save_outage(session, subscription.store, subscription.id)
     else:
-        await subscriptions.save_recheck(session, subscription.store, state)
+        if state.id == subscription.id:
+            await subscriptions.save_recheck(session, subscription.store, state)
+        else:
+            # The App Store answers per customer, who now has a different subscription.
+            await subscriptions.save_rejection(session, subscription.store, subscription.id)

@@ -134,7 +134,7 @@ def resume_schedule(subscription: Subscription, now: datetime) -> None:
 
 
 async def save_rejection(session: AsyncSession, store: StoreName, subscription_id: str) -> None:
-    """The store no longer knows the purchase. The period that it confirmed earlier still holds."""
+    """The store no longer reports the purchase. The period that it confirmed still holds."""
     async with edit_subscriptions(session, store, [subscription_id]) as stored:
         for subscription in stored.values():
             subscription.will_renew = False

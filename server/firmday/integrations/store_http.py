@@ -1,0 +1,40 @@
+"""HTTP plumbing that the App Store and Google Play clients share."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import httpx2
+from jose import JOSEError, jwk
+from pydantic import AfterValidator, SecretStr, ValidationError
+
+from firmday.integrations.stores import StoreRequestError
+
+
+@asynccontextmanager
+async def open_store_client(timeout_seconds: float) -> AsyncIterator[httpx2.AsyncClient]:
+    """Limit the whole block to `timeout_seconds`, and raise its failures as StoreRequestError.
+
+    The error omits the URL, which contains the purchase token.
+    """
+    try:
+        async with asyncio.timeout(timeout_seconds), httpx2.AsyncClient(timeout=None) as client:
+            yield client
+    except httpx2.HTTPStatusError as error:
+        host, status = error.request.url.host, error.response.status_code
+        raise StoreRequestError(f"{host} answered with status {status}") from None
+    except (httpx2.HTTPError, TimeoutError, ValidationError, JOSEError) as error:
+        raise StoreRequestError(type(error).__name__) from None
+
+
+def require_private_key(algorithm: str) -> AfterValidator:
+    """Return a settings validator, so that an unusable key stops the start-up."""
+
+    def validate_key(pem: SecretStr) -> SecretStr:
+        try:
+            jwk.construct(pem.get_secret_value(), algorithm).sign(b"")
+        except (JOSEError, ValueError, TypeError, AttributeError):
+            raise ValueError(f"expected a PEM private key for {algorithm}") from None
+        return pem
+
+    return AfterValidator(validate_key)
