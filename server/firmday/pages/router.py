@@ -26,9 +26,8 @@ HEADERS = {
 FormText = Annotated[str, Form()]
 
 templates = Jinja2Templates(PAGES_DIRECTORY / "templates")
-static_files = StaticFiles(directory=PAGES_DIRECTORY / "static")
 router = APIRouter(include_in_schema=False)
-router.mount("/static", static_files)
+router.mount("/static", StaticFiles(directory=PAGES_DIRECTORY / "static"))
 
 
 def render_page(

@@ -6,7 +6,7 @@
   for good.
 </p>
 <form class="card" method="post" action="/delete-account">
-  <label for="email">The e-mail address you sign in with</label>
+  <label for="email">Your sign-in e-mail</label>
   <input id="email" name="email" type="text" inputmode="email" autocomplete="email"
     autocapitalize="none" spellcheck="false" required value="{{ email }}"
     {% if error %}aria-describedby="form-error"{% endif %} />

@@ -21,9 +21,11 @@
     there. On the App Store, cancel at least 24 hours before it renews. Refunds follow your store's
     rules.
   </p>
-  <p>When Pro ends, the decisions you have started stay fully usable.</p>
+  <p>
+    When Pro ends, the decisions you have started stay fully usable. Deleting the app or your
+    account doesn't cancel Pro.
+  </p>
 </section>
-{% include "subscription_notice.html" %}
 <section class="card">
   <h2>Your words</h2>
   <p>
