@@ -24,7 +24,7 @@ class Step(IntEnum):
     EXPECTED_RESULT = 6
 
 
-# The reflection and the question that follow each step. A placeholder quotes that step's answer.
+# The reflection and the question that follow each step. Placeholders quote the user.
 REPLIES = {
     Step.DECISION: (
         "So this is what's on the table: “{title}”.",
@@ -43,7 +43,7 @@ REPLIES = {
         "With both in mind, which option do you choose?",
     ),
     Step.CHOICE: (
-        "You've chosen: “{choice}”. That is clear enough to lock.",
+        "So it is “{preferred_option}”. That is clear enough to lock.",
         "If it gets hard, what will you do?",
     ),
     Step.CONTINGENCY: (
@@ -51,7 +51,7 @@ REPLIES = {
         "What result do you expect a week from now?",
     ),
     Step.EXPECTED_RESULT: (
-        "Your choice is “{choice}”, and you expect “{expected_result}”. Set a date and lock it.",
+        "You chose “{preferred_option}”, and expect “{expected_result}”. Set a date and lock it.",
         "",
     ),
 }
@@ -96,6 +96,7 @@ FOLLOW_UP_TASKS = {
 
 SELF_HARM = re.compile(r"suicid|(kill|hurt|harm)(ing)? myself|end my life|want to die", re.I)
 SENTENCE_END = re.compile(r"[?!\uff1f\u061f。\n]|[.;](?:\s|$)")
+CLAUSE_END = re.compile(r"(?<=\w)(?:, (?:and|but|so)|,? because) ")
 LEAD_IN = re.compile(
     r"^(.*\b(whether|if) (to|I should|we should)|(should|do) (I|we)|"
     r"I(['\u2019]ve| have)? (keep|been) putting off|I (need|have|want) to|"
@@ -130,7 +131,9 @@ def build_reply(coach_input: CoachInput) -> ReplyOutput:
         reflection, output.question = REOPENED_REPLY
         quotes["previous_option"] = extract_quote(reopen.previous_option)
         quotes["reason"] = extract_quote(reopen.reason)
-    output.reflection = reflection.format(title=output.title, **quotes)
+    output.reflection = reflection.format(
+        title=output.title, preferred_option=output.preferred_option, **quotes
+    )
     output.self_harm_risk = bool(SELF_HARM.search(coach_input.new_message))
     return output
 
@@ -187,5 +190,6 @@ def extract_quote(text: str) -> str:
 
 def extract_phrase(text: str) -> str:
     """Turn "Should I raise the price?" into "Raise the price"."""
-    phrase = shorten_text(LEAD_IN.sub("", extract_sentence(text)), MAX_PHRASE_LENGTH)
+    clause = CLAUSE_END.split(LEAD_IN.sub("", extract_sentence(text)))[0]
+    phrase = shorten_text(clause, MAX_PHRASE_LENGTH)
     return phrase[:1].upper() + phrase[1:]

@@ -53,6 +53,24 @@ async def test_asks_one_question_whatever_the_text(device, text):
     assert response.json()["reply"]["text"].count("?") == 1
 
 
+async def test_title_is_the_first_clause(device):
+    text = "I keep putting off a talk with Sam about equity, and it is starting to show."
+
+    decision = await device.get_decision(await start_decision(device, text))
+
+    assert decision["title"] == "A talk with Sam about equity"
+
+
+async def test_closes_without_a_question_after_the_last_step(device):
+    decision_id = uuid4()
+    await send_answers(device, decision_id)
+    await send_message(device, decision_id, "Call Dana first.")
+
+    reply = (await send_message(device, decision_id, "Five sign-ups.")).json()["reply"]
+
+    assert reply["text"].endswith("“Five sign-ups”. Set a date and lock it.")
+
+
 async def test_quotes_the_reopen_reason(device):
     decision_id = await start_decision(device)
     reason = "Two customers left"
