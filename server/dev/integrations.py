@@ -13,6 +13,6 @@ def create_fake_integrations(database_url: str) -> Integrations:
         transcriber=FakeTranscriber(),
         mailer=FakeMailer(),
         push_sender=FakePushSender(database_url),
-        app_store=FakeStore(database_url),
-        google_play=FakeStore(database_url),
+        app_store=FakeStore(),
+        google_play=FakeStore(),
     )

@@ -9,9 +9,6 @@ TOKEN_PATTERN = re.compile(r"fake:(?P<id>[^:]+):(?P<expiry_ms>[0-9]{1,14})")
 class FakeStore:
     """Accepts `fake:<subscription id>:<expiry in epoch ms>`, so it needs no state."""
 
-    def __init__(self, database_url: str) -> None:
-        self.database_url = database_url
-
     async def verify_purchase(self, purchase_token: str) -> StoreSubscription:
         match = TOKEN_PATTERN.fullmatch(purchase_token)
         if match is None:

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firmday.accounts.models import User
 from firmday.billing.models import Subscription
 from firmday.decisions.models import Decision, DeletedDecision, Message
+from firmday.reminders.service import move_reminders
 from firmday.sync.models import ProcessedMutation
 from firmday.versioning import allocate_version
 
@@ -26,6 +27,9 @@ async def merge_users(session: AsyncSession, source: User, target: User) -> None
     target.decisions_started += source.decisions_started
     expiries = [user.pro_expires_at for user in (source, target) if user.pro_expires_at]
     target.pro_expires_at = max(expiries, default=None)
+    # The source's zone is that of the device that is signing in, so it is the more recent one.
+    target.time_zone = source.time_zone or target.time_zone
+    await move_reminders(session, target)
     target.version = allocate_version(target)
     await session.execute(delete(User).filter_by(id=source.id))
 

@@ -7,18 +7,14 @@ from sqlalchemy import select
 
 from firmday.accounts.email_codes import ATTEMPT_LIMIT_PER_CLIENT, SEND_LIMIT_PER_CLIENT
 from firmday.accounts.models import EmailCode
-from firmday.integrations.mail import MailDeliveryError
-from tests.support.accounts import EMAIL, build_wrong_code, get_error
+from tests.support.accounts import EMAIL, build_wrong_code, fail_delivery
+from tests.support.coaching import get_error
 
 
 @pytest.fixture
 def clock():
     with time_machine.travel("2027-03-01T12:00:00Z", tick=False) as traveller:
         yield traveller
-
-
-async def fail_delivery(_):
-    raise MailDeliveryError("connection refused")
 
 
 async def test_dev_route_lists_the_code_mail(auth, client):

@@ -1,6 +1,6 @@
 import asyncio
 from collections import Counter
-from datetime import timedelta
+from datetime import time, timedelta
 from uuid import uuid4
 
 import pytest
@@ -9,9 +9,11 @@ from sqlalchemy import select, union_all
 from firmday.accounts.models import User
 from firmday.clock import get_current_time
 from firmday.decisions.models import Decision, DeletedDecision, Message
-from tests.support.accounts import build_fake_purchase_token, get_error, post_purchase
+from firmday.reminders.models import Reminder
+from tests.support.accounts import build_fake_purchase_token, post_purchase
 from tests.support.builders import build_lock, build_mutation
-from tests.support.coaching import get_messages, send_message, start_decision
+from tests.support.coaching import get_error, get_messages, send_message, start_decision
+from tests.support.device import sign_up
 from tests.support.populated_user import count_rows_containing, populate_user
 
 
@@ -67,6 +69,18 @@ async def test_moves_pro(auth, device, account):
     await post_purchase(device, build_fake_purchase_token(get_current_time() + timedelta(days=30)))
     await auth.sign_in(device=device)
     assert (await account.get_user())["isPro"] is True
+
+
+async def test_reminders_follow_the_time_zone_of_the_device_that_signs_in(
+    auth, client, account, session_factory
+):
+    device = await sign_up(client, time_zone="Asia/Tokyo")
+    for owner in (device, account):
+        await owner.push(build_lock(await start_decision(owner)))
+    await auth.sign_in(device=device)
+    async with session_factory() as session:
+        due_times = await session.scalars(select(Reminder.due_at))
+        assert [due_at.time() for due_at in due_times] == [time(14, 59)] * 4
 
 
 async def test_token_of_the_merged_user_is_invalid_rather_than_deleted(auth, device, account):

@@ -2,8 +2,14 @@ import re
 
 import pytest
 
-from firmday.integrations.mail import MailDeliveryError
-from tests.support.accounts import EMAIL, EmailAuth, build_wrong_code, get_error, read_latest_code
+from tests.support.accounts import (
+    EMAIL,
+    EmailAuth,
+    build_wrong_code,
+    fail_delivery,
+    read_latest_code,
+)
+from tests.support.coaching import get_error
 
 PATHS = ["/privacy", "/terms", "/delete-account"]
 
@@ -90,8 +96,5 @@ async def test_empty_form_names_the_problem(client):
 
 
 async def test_mail_failure_is_explained(client, integrations, monkeypatch):
-    async def fail_delivery(_):
-        raise MailDeliveryError("connection refused")
-
     monkeypatch.setattr(integrations.mailer, "send_mail", fail_delivery)
     assert "We couldn't send the e-mail" in (await post_email(client)).text

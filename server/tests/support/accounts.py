@@ -5,14 +5,15 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
+from firmday.integrations.mail import MailDeliveryError
 from firmday.rate_limits import RateLimitCounter
 from tests.support.device import Device
 
 EMAIL = "user@example.com"
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
+async def fail_delivery(mail):
+    raise MailDeliveryError("connection refused")
 
 
 def read_latest_code(mailer):
