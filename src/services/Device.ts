@@ -11,6 +11,8 @@ export interface Device {
   getInfo(): DeviceInfo;
   /** Returns the IANA name of the current time zone. */
   getTimeZone(): string;
+  /** Applies the choice to what the system draws: keyboards, pickers and share sheets. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;

@@ -1,0 +1,195 @@
+import { Mutex } from 'async-mutex';
+import { type Records, applyMutations } from '../domain/applyMutation';
+import type { KeyValueStorage } from '../services/KeyValueStorage';
+import type {
+  Message,
+  Mutation,
+  MutationResult,
+  SyncPage,
+} from '../types/records';
+import { createObservable } from '../utils/observable';
+import { writePage } from './pageWriter';
+import {
+  INITIAL_POSITION,
+  KEYS,
+  PREFIXES,
+  type StoredData,
+  loadStoredData,
+  readEntries,
+  writeEntries,
+} from './storageFormat';
+import type { ValueKey } from './valueKeys';
+
+export type LocalState = StoredData & {
+  /** What screens show: `serverRecords` with the outbox applied on top. */
+  records: Records;
+  /** Increments when the records are dropped, which makes responses in flight obsolete. */
+  generation: number;
+  /** Increments when any stored conversation changes. */
+  conversationRevision: number;
+  /** True from a failed write until the user dismisses the notice. */
+  hasWriteFailed: boolean;
+};
+
+export type LocalDatabase = Awaited<ReturnType<typeof openLocalDatabase>>;
+
+/** Loads the device's data into memory and keeps both in step, one write at a time. */
+export async function openLocalDatabase(storage: KeyValueStorage) {
+  const mutex = new Mutex();
+  const data = await loadStoredData(storage);
+  const state = createObservable<LocalState>({
+    ...data,
+    records: applyMutations(data.serverRecords, data.outbox),
+    generation: 0,
+    conversationRevision: 0,
+    hasWriteFailed: false,
+  });
+
+  function publish(changes: Partial<LocalState>): void {
+    const next = { ...state.get(), ...changes };
+    if (changes.serverRecords || changes.outbox) {
+      next.records = applyMutations(next.serverRecords, next.outbox);
+    }
+    state.set(next);
+  }
+
+  /** Runs `write` after all earlier writes. A failure is published, then rethrown. */
+  function runWrite(
+    write: (current: LocalState) => Promise<void>,
+  ): Promise<void> {
+    return mutex.runExclusive(async () => {
+      try {
+        await write(state.get());
+      } catch (error) {
+        publish({ hasWriteFailed: true });
+        throw error;
+      }
+    });
+  }
+
+  async function dropRecordsAnd(
+    shouldRemove: (key: string) => boolean,
+  ): Promise<void> {
+    const isRecordKey = (key: string) =>
+      [KEYS.user, KEYS.position].includes(key) ||
+      [PREFIXES.decision, PREFIXES.conversation].some(prefix =>
+        key.startsWith(prefix),
+      );
+    const keys = await storage.getAllKeys();
+    await storage.removeMany(
+      keys.filter(key => isRecordKey(key) || shouldRemove(key)),
+    );
+    publish({
+      serverRecords: { user: null, decisions: new Map() },
+      position: INITIAL_POSITION,
+      generation: state.get().generation + 1,
+    });
+  }
+
+  return {
+    get: state.get,
+    subscribe: state.subscribe,
+
+    /** Appends to the outbox. Screens see the mutations once they are safely stored. */
+    enqueue: (mutations: readonly Mutation[]) =>
+      runWrite(async current => {
+        const outbox = [...current.outbox, ...mutations];
+        await writeEntries(storage, { [KEYS.outbox]: outbox });
+        publish({ outbox });
+      }),
+
+    /** Ignores a page that was requested in an earlier `generation`. */
+    storePage: (
+      page: SyncPage,
+      results: readonly MutationResult[],
+      generation: number,
+    ) =>
+      runWrite(async current => {
+        if (
+          generation === current.generation &&
+          !isRedundant(page, results, current)
+        ) {
+          const changes = await writePage(storage, current, page, results);
+          const revisionStep = page.changes.messages.length > 0 ? 1 : 0;
+          publish({
+            ...changes,
+            conversationRevision: current.conversationRevision + revisionStep,
+          });
+        }
+      }),
+
+    dismissRejection: (mutationId: string) =>
+      runWrite(async current => {
+        const rejections = current.rejections.filter(
+          ({ mutation }) => mutation.id !== mutationId,
+        );
+        await writeEntries(storage, { [KEYS.rejections]: rejections });
+        publish({ rejections });
+      }),
+
+    dismissWriteFailure: () => publish({ hasWriteFailed: false }),
+
+    /** Sets or, with undefined, removes a value. Memory changes at once, so typing never lags. */
+    setValue<Value>(
+      key: ValueKey<Value>,
+      value: Value | undefined,
+    ): Promise<void> {
+      const values = new Map(state.get().values);
+      if (value === undefined) {
+        values.delete(key);
+      } else {
+        values.set(key, value);
+      }
+      publish({ values });
+      return runWrite(async current => {
+        const latest = current.values.get(key);
+        await (latest === undefined
+          ? storage.removeMany([key])
+          : writeEntries(storage, { [key]: latest }));
+      });
+    },
+
+    /** Returns the messages of the given decisions, oldest first, by decision id. */
+    async loadConversations(
+      decisionIds: string[],
+    ): Promise<Map<string, Message[]>> {
+      const keys = decisionIds.map(id => PREFIXES.conversation + id);
+      const entries = await mutex.runExclusive(() =>
+        readEntries<Message[]>(storage, keys),
+      );
+      return new Map(
+        decisionIds.map(id => [
+          id,
+          entries.get(PREFIXES.conversation + id) ?? [],
+        ]),
+      );
+    },
+
+    /** Drops the records so that the next pull starts from 0. The outbox and drafts stay. */
+    dropRecords: () => runWrite(() => dropRecordsAnd(() => false)),
+
+    /** Removes everything of the current user. */
+    clear: () =>
+      runWrite(async () => {
+        const isKept = (key: string) =>
+          key === KEYS.version || key.startsWith(PREFIXES.deviceValue);
+        await dropRecordsAnd(key => !isKept(key));
+        const values = new Map(
+          [...state.get().values].filter(([key]) => isKept(key)),
+        );
+        publish({ outbox: [], rejections: [], values });
+      }),
+  };
+}
+
+function isRedundant(
+  page: SyncPage,
+  results: readonly MutationResult[],
+  { position }: LocalState,
+) {
+  return (
+    position.isComplete &&
+    page.cursor === position.cursor &&
+    results.length === 0
+  );
+}

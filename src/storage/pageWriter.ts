@@ -1,0 +1,93 @@
+import { type Rejection, needsExplanation } from '../domain/rejection';
+import type { KeyValueStorage } from '../services/KeyValueStorage';
+import type { Message, MutationResult, SyncPage } from '../types/records';
+import {
+  KEYS,
+  PREFIXES,
+  type StoredData,
+  readEntries,
+  writeEntries,
+} from './storageFormat';
+
+/**
+ * Stores a pulled page and returns the changed data. The mutations named in `results` leave the
+ * outbox. Records, outbox and cursor go in one atomic batch, after the repeatable removals.
+ */
+export async function writePage(
+  storage: KeyValueStorage,
+  data: StoredData,
+  { changes, cursor, epoch, hasMore }: SyncPage,
+  results: readonly MutationResult[],
+): Promise<Omit<StoredData, 'values'>> {
+  const user = changes.user ?? data.serverRecords.user;
+  const decisions = new Map(data.serverRecords.decisions);
+  const entries: Record<string, unknown> = await mergeConversations(
+    storage,
+    changes.messages,
+  );
+  for (const decision of changes.decisions) {
+    decisions.set(decision.id, decision);
+    entries[PREFIXES.decision + decision.id] = decision;
+  }
+  if (changes.deletedDecisionIds.length > 0) {
+    changes.deletedDecisionIds.forEach(id => decisions.delete(id));
+    await storage.removeMany(
+      changes.deletedDecisionIds.flatMap(id => [
+        PREFIXES.decision + id,
+        PREFIXES.conversation + id,
+      ]),
+    );
+  }
+
+  const { outbox, rejections } = acknowledgeMutations(data, results);
+  const position = { cursor, epoch, isComplete: !hasMore };
+  await writeEntries(storage, {
+    ...entries,
+    [KEYS.user]: user,
+    [KEYS.rejections]: rejections,
+    [KEYS.outbox]: outbox,
+    [KEYS.position]: position,
+  });
+  return { serverRecords: { user, decisions }, outbox, rejections, position };
+}
+
+function acknowledgeMutations(
+  data: StoredData,
+  results: readonly MutationResult[],
+) {
+  const codes = new Map(results.map(result => [result.id, result.code]));
+  const rejections = data.outbox.flatMap((mutation): Rejection[] => {
+    const code = codes.get(mutation.id);
+    return code ? [{ mutation, code }] : [];
+  });
+  return {
+    outbox: data.outbox.filter(mutation => !codes.has(mutation.id)),
+    rejections: [...data.rejections, ...rejections.filter(needsExplanation)],
+  };
+}
+
+/** Returns, by storage key, each conversation that `messages` extend. */
+async function mergeConversations(
+  storage: KeyValueStorage,
+  messages: readonly Message[],
+): Promise<Record<string, Message[]>> {
+  if (messages.length === 0) {
+    return {};
+  }
+  const getKey = (message: Message) =>
+    PREFIXES.conversation + message.decisionId;
+  const conversations = await readEntries<Message[]>(storage, [
+    ...new Set(messages.map(getKey)),
+  ]);
+  for (const message of messages) {
+    const others =
+      conversations
+        .get(getKey(message))
+        ?.filter(({ id }) => id !== message.id) ?? [];
+    conversations.set(getKey(message), [...others, message]);
+  }
+  conversations.forEach(conversation =>
+    conversation.sort((a, b) => a.position - b.position),
+  );
+  return Object.fromEntries(conversations);
+}
