@@ -5,7 +5,15 @@ const LAYERS = [
   ['api', 'storage'],
   ['sync'],
   ['auth'],
-  ['context', 'theme', 'hooks', 'components', 'navigation', 'screens'],
+  [
+    'context',
+    'theme',
+    'hooks',
+    'components',
+    'lifecycles',
+    'navigation',
+    'screens',
+  ],
 ];
 
 const DEVELOPMENT_CODE = {

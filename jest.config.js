@@ -6,7 +6,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@flyerhq|@notifee|uuid|react-error-boundary)',
+    'node_modules/(?!@?react-native|@react-navigation|@flyerhq|@gorhom|@notifee|uuid|react-error-boundary)',
   ],
   testTimeout: 60000,
 };

@@ -5,3 +5,8 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+// Screen tests run on a fake clock; see `advanceTime` in renderApp.tsx.
+if (expect.getState().testPath?.endsWith('.tsx')) {
+  beforeEach(() => jest.useFakeTimers());
+}

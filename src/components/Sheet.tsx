@@ -1,0 +1,150 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useThemedStyles } from '../context/ThemeContext';
+import type { Colors } from '../theme/colors';
+import { CONTENT_COLUMN, LAYOUT } from '../theme/layout';
+import { AppText } from './AppText';
+import { useBottomInset } from './Screen';
+
+export type SheetProps = PropsWithChildren<{
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. Set `isOpen` to false in response. */
+  onClose(): void;
+  title: string;
+  description?: string;
+}>;
+
+/** A modal bottom sheet as tall as its content. Its children render outside the screen's tree. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  description,
+  children,
+}: SheetProps) {
+  const styles = useThemedStyles(createStyles);
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      isPresentedRef.current = true;
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      Keyboard.dismiss();
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
+
+  function handleDismiss() {
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      topInset={top + LAYOUT.gap}
+      keyboardBlurBehavior="restore"
+      // The library's defaults would make the whole sheet one slider for screen readers.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: bottomInset }]}
+        >
+          <View style={styles.texts}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {description ? (
+              <AppText variant="small" color="secondaryText">
+                {description}
+              </AppText>
+            ) : null}
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.45}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  const styles = useThemedStyles(createStyles);
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useThemedStyles(createStyles);
+  return <View style={styles.handle} />;
+}
+
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    background: {
+      borderTopLeftRadius: 30,
+      borderTopRightRadius: 30,
+      borderTopWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.screenBackground,
+    },
+    handle: {
+      width: 36,
+      height: 5,
+      alignSelf: 'center',
+      marginVertical: 10,
+      borderRadius: 3,
+      backgroundColor: colors.progressTrack,
+    },
+    content: { ...CONTENT_COLUMN, gap: LAYOUT.gap, paddingTop: 8 },
+    texts: { gap: 8, paddingHorizontal: LAYOUT.textInset },
+  });
+}

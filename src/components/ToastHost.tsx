@@ -1,0 +1,82 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useThemedStyles } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import type { Colors } from '../theme/colors';
+import { CONTENT_COLUMN, LAYOUT } from '../theme/layout';
+import { AppText } from './AppText';
+import { useBottomInset } from './Screen';
+import { TOAST_DURATION_MS, hideToast, useToastStore } from './toastStore';
+import { Touchable } from './Touchable';
+
+/** Draws the current toast above the tab bar or a screen's main button. */
+export function ToastHost() {
+  const styles = useThemedStyles(createStyles);
+  const bottom = useBottomInset() + LAYOUT.tabBarHeight + LAYOUT.gap;
+  const toast = useToastStore(state => state.toast);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(() => hideToast(toast), TOAST_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
+
+  if (!toast) {
+    return null;
+  }
+  const { message, action } = toast;
+  return (
+    <View style={[styles.host, { bottom }]}>
+      <Animated.View
+        role="status"
+        entering={FadeIn.duration(150)}
+        style={styles.toast}
+      >
+        <AppText variant="small" color="messageText" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hideToast(toast);
+              action.onPress();
+            }}
+          >
+            <AppText variant="small" weight="semiBold" color="messageText">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    host: {
+      ...CONTENT_COLUMN,
+      position: 'absolute',
+      pointerEvents: 'box-none',
+    },
+    toast: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: LAYOUT.gap,
+      paddingHorizontal: 18,
+      borderRadius: LAYOUT.cardRadius,
+      backgroundColor: colors.messageBackground,
+    },
+    message: { flex: 1, paddingVertical: 14 },
+    action: {
+      minHeight: LAYOUT.minTargetSize,
+      minWidth: LAYOUT.minTargetSize,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  });
+}

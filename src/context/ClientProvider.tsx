@@ -1,0 +1,62 @@
+import {
+  QueryClient,
+  QueryClientProvider,
+  focusManager,
+  onlineManager,
+} from '@tanstack/react-query';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useErrorBoundary } from 'react-error-boundary';
+import { type Client, openClient } from '../auth/openClient';
+import { ClientContext } from './ClientContext';
+import { useServices } from './ServicesContext';
+
+function createQueryClient(): QueryClient {
+  // A user's action fails at once while offline; it must not run later, unasked.
+  return new QueryClient({
+    defaultOptions: { mutations: { networkMode: 'always' } },
+  });
+}
+
+/** Renders its children once the stored data is loaded, so their first frame shows it. */
+export function ClientProvider({ children }: PropsWithChildren) {
+  const services = useServices();
+  const { showBoundary } = useErrorBoundary();
+  const [queryClient] = useState(createQueryClient);
+  const [client, setClient] = useState<Client | null>(null);
+
+  useEffect(() => {
+    openClient(services).then(setClient, showBoundary);
+  }, [services, showBoundary]);
+
+  useEffect(
+    () =>
+      services.network.onChange(isOnline => onlineManager.setOnline(isOnline)),
+    [services],
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState =>
+      focusManager.setFocused(appState === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(
+    () =>
+      client?.session.status.subscribe(() => {
+        if (client.session.status.get() === 'signedOut') {
+          queryClient.clear();
+        }
+      }),
+    [client, queryClient],
+  );
+
+  return (
+    client && (
+      <QueryClientProvider client={queryClient}>
+        <ClientContext value={client}>{children}</ClientContext>
+      </QueryClientProvider>
+    )
+  );
+}

@@ -1,0 +1,34 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+const MINUTE_MS = 60_000;
+
+function subscribeToMinutes(listener: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function scheduleTick(): void {
+    timer = setTimeout(() => {
+      listener();
+      scheduleTick();
+    }, MINUTE_MS - (Date.now() % MINUTE_MS));
+  }
+  scheduleTick();
+  const subscription = AppState.addEventListener('change', listener);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
+/**
+ * Evaluates `select` each minute and on return to the foreground, and renders again only when its
+ * result changes shallowly. The result must not change with every millisecond.
+ */
+export function useClock<Selection>(
+  select: (now: number) => Selection,
+): Selection {
+  const selectStable = useShallow(select);
+  return useSyncExternalStore(subscribeToMinutes, () =>
+    selectStable(Date.now()),
+  );
+}

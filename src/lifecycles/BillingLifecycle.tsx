@@ -1,0 +1,3 @@
+export function BillingLifecycle() {
+  return null;
+}

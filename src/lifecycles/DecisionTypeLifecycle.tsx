@@ -1,0 +1,3 @@
+export function DecisionTypeLifecycle() {
+  return null;
+}

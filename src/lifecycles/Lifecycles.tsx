@@ -1,0 +1,31 @@
+import { useSessionStatus } from '../hooks/useSessionStatus';
+import { BillingLifecycle } from './BillingLifecycle';
+import { CalendarLifecycle } from './CalendarLifecycle';
+import { DecisionTypeLifecycle } from './DecisionTypeLifecycle';
+import { ReminderLifecycle } from './ReminderLifecycle';
+import { SyncLifecycle } from './SyncLifecycle';
+import { TaskSuggestionLifecycle } from './TaskSuggestionLifecycle';
+
+/** Mounts the components that render nothing and keep background state current. */
+export function Lifecycles() {
+  const status = useSessionStatus();
+  return (
+    <>
+      {/* It stays mounted while signed out, to cancel the previous user's reminders. */}
+      <ReminderLifecycle />
+      {status !== 'signedOut' && (
+        <>
+          <CalendarLifecycle />
+          <DecisionTypeLifecycle />
+        </>
+      )}
+      {status === 'active' && (
+        <>
+          <SyncLifecycle />
+          <BillingLifecycle />
+          <TaskSuggestionLifecycle />
+        </>
+      )}
+    </>
+  );
+}

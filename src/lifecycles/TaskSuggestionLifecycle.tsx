@@ -1,0 +1,3 @@
+export function TaskSuggestionLifecycle() {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { NextTaskLine } from '../../components/LockedCardLayout';
+import { Touchable } from '../../components/Touchable';
+import { useSetTaskDone } from '../../hooks/useSetTaskDone';
+import type { Decision } from '../../types/records';
+
+const CONFIRMATION_MS = 900;
+
+/** The first open task. Once ticked it stays briefly, so a double tap cannot tick the next. */
+export function NextTask({ decision }: { decision: Decision }) {
+  const setTaskDone = useSetTaskDone();
+  const [tickedTaskId, setTickedTaskId] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (tickedTaskId) {
+      const timer = setTimeout(() => setTickedTaskId(null), CONFIRMATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [tickedTaskId]);
+
+  const task = decision.tasks.find(
+    ({ id, done }) => id === tickedTaskId || !done,
+  );
+  if (!task) {
+    return null;
+  }
+  return (
+    <Touchable
+      key={task.id}
+      role="checkbox"
+      aria-checked={task.done}
+      onPress={() => {
+        setTickedTaskId(task.done ? null : task.id);
+        setTaskDone(task, !task.done);
+      }}
+    >
+      <NextTaskLine isChecked={task.done}>{task.title}</NextTaskLine>
+    </Touchable>
+  );
+}

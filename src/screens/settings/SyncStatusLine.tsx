@@ -1,0 +1,3 @@
+export function SyncStatusLine() {
+  return null;
+}
