@@ -31,11 +31,15 @@ def connection(database_url):
         yield connection
 
 
+@pytest.fixture(autouse=True)
+def clear_broker_variable(monkeypatch):
+    """Celery reads this variable itself, in preference to its configuration."""
+    monkeypatch.delenv("CELERY_BROKER_URL", raising=False)
+
+
 @pytest.fixture
 def celery(settings, integrations):
-    with create_worker(
-        settings.model_copy(update={"celery_broker_url": None}), integrations
-    ) as app:
+    with create_worker(settings, integrations) as app:
         yield app
 
 

@@ -5,9 +5,11 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from uuid import UUID
 
-from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, WebSocketException, status
 from pydantic import ValidationError
 from sqlalchemy import select
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from firmday.accounts.errors import InvalidTokenError
 from firmday.accounts.models import User
@@ -73,8 +75,11 @@ async def authenticate_socket(websocket: WebSocket, settings: Settings) -> UUID 
 
 
 async def load_version(session_factory: SessionFactory, user_id: UUID) -> int | None:
-    async with session_factory() as session:
-        return await session.scalar(select(User.last_version).filter_by(id=user_id))
+    try:
+        async with session_factory() as session:
+            return await session.scalar(select(User.last_version).filter_by(id=user_id))
+    except (OperationalError, PoolTimeoutError) as error:
+        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER) from error
 
 
 async def send_versions(websocket: WebSocket, subscription: Subscription) -> None:

@@ -9,6 +9,7 @@ import uvicorn
 from websockets.asyncio.client import connect
 
 from firmday.accounts.tokens import encode_token
+from firmday.database import create_database_engine, create_session_factory
 from firmday.sync import events
 from tests.support.builders import build_mutation, create_draft
 from tests.support.device import Device, sign_up
@@ -83,7 +84,6 @@ async def test_change_of_another_user_is_not_sent(port, database_url, device, ot
         await receive_version(socket)
 
         execute_sql(database_url, statement, 99, other_device.user_id)
-        await other_device.pull()
         execute_sql(database_url, statement, 2, device.user_id)
 
         assert await receive_version(socket) == 2
@@ -133,6 +133,14 @@ async def test_change_during_a_listener_outage_is_sent(port, database_url, devic
         execute_sql(database_url, "UPDATE users SET last_version = 2")
 
         assert await receive_changed_version(socket, 1) == 2
+
+
+async def test_database_outage_closes_with_1013(port, app, device):
+    engine = create_database_engine(f"postgresql://127.0.0.1:{find_free_port()}/firmday")
+    app.state.session_factory = create_session_factory(engine)
+
+    async with open_socket(port, device.token) as socket:
+        assert await receive_close_code(socket) == 1013
 
 
 async def test_open_socket_holds_no_pooled_connection(port, session_factory, device):
