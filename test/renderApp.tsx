@@ -1,9 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  ReanimatedLogLevel,
+  configureReanimatedLogger,
+} from 'react-native-reanimated';
 import { App } from '../App';
 import { openClient } from '../src/auth/openClient';
 import type { Decision, Message, User } from '../src/types/records';
 import { type TestServices, createTestServices } from './createTestServices';
 import { type FakeServer, createFakeServer } from './server/createFakeServer';
+
+// @gorhom/bottom-sheet passes dependency arrays, and Reanimated warns about each one.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 type Options = {
   user?: Partial<User>;

@@ -11,6 +11,14 @@ from dev.settings import build_development_settings
 from tests.support.device import sign_up
 
 PERSISTENT_TABLES = ["alembic_version", "sync_epoch"]
+SERVICE_PREFIXES = ("COACH_", "TRANSCRIPTION_", "SMTP_", "APNS_", "APP_STORE_", "GOOGLE_PLAY_")
+
+
+@pytest.fixture(autouse=True)
+def remove_service_variables(monkeypatch):
+    """Keep tests, and the processes they start, away from a developer's real services."""
+    for name in [name for name in os.environ if name.startswith(SERVICE_PREFIXES)]:
+        monkeypatch.delenv(name)
 
 
 @pytest.fixture(scope="session", autouse=True)
