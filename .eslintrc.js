@@ -40,6 +40,13 @@ const DEVICE_CODE = {
   message: 'Use the service that the entry point hands in.',
 };
 
+// Hermes lacks the rest of Intl, such as RelativeTimeFormat, which TypeScript accepts.
+const UNSUPPORTED_INTL = {
+  selector:
+    'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]',
+  message: 'Hermes does not implement this Intl API.',
+};
+
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -67,6 +74,10 @@ module.exports = {
     restrictImports(['App.tsx', 'src/**'], [DEVELOPMENT_CODE, DEVICE_CODE]),
     ...LAYERS.map(restrictLayerImports),
     restrictImports(['index.js', 'src/native/**'], [DEVELOPMENT_CODE]),
+    {
+      files: ['App.tsx', 'src/**'],
+      rules: { 'no-restricted-syntax': ['error', UNSUPPORTED_INTL] },
+    },
     { files: ['test/**'], env: { jest: true } },
   ],
 };

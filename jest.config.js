@@ -1,4 +1,4 @@
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/__tests__', '<rootDir>/src'],
@@ -10,5 +10,17 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@flyerhq|@gorhom|@notifee|uuid|react-error-boundary)',
   ],
+};
+
+module.exports = {
   testTimeout: 60000,
+  projects: [
+    { ...sharedConfig, displayName: 'ios' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/__tests__/native/index.test.tsx'],
+    },
+  ],
 };

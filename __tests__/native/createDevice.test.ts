@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { openSettings } from 'react-native-permissions';
 import { createDevice } from '../../src/native/createDevice';
 
@@ -34,6 +34,16 @@ test('reads the time zone again on each call', () => {
     'America/New_York',
     'Asia/Tokyo',
   ]);
+});
+
+test.each([
+  ['system', 'unspecified'],
+  ['light', 'light'],
+  ['dark', 'dark'],
+])('applies appearance %s as color scheme %s', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  device.setAppearance(appearance);
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });
 
 test('opens the settings page of the app', async () => {

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import {
   getBuildNumber,
   getModel,
@@ -19,6 +19,10 @@ export function createDevice(): Device {
       model: getModel(),
     }),
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    setAppearance: appearance =>
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      ),
     openSettings: () => openSettings('application'),
     openUrl: url => Linking.openURL(url),
   };
