@@ -1,12 +1,17 @@
 import type { ApiClient } from '../api/apiClient';
 import type { LocalDatabase } from '../storage/localDatabase';
 import type { MutationResult } from '../types/records';
+import { type ReadonlyObservable, createObservable } from '../utils/observable';
 
 const MAX_BATCH_SIZE = 100;
 
 export type SyncClient = {
   /** Resolves once a sync that started after this call has pushed the outbox and pulled. */
   sync(): Promise<void>;
+  /** Syncs, unless the cursor equals the server's `version` once the pending syncs have ended. */
+  syncToVersion(version: number): Promise<void>;
+  /** Whether the latest sync failed. */
+  hasFailed: ReadonlyObservable<boolean>;
 };
 
 type Dependencies = {
@@ -15,7 +20,8 @@ type Dependencies = {
 };
 
 export function createSyncClient({ api, database }: Dependencies): SyncClient {
-  let previousRun: Promise<unknown> = Promise.resolve();
+  const hasFailed = createObservable(false);
+  let previousRun: Promise<void> = Promise.resolve();
   let queuedRun: Promise<void> | null = null;
 
   /** Pushes until every mutation has a result. They stay in the outbox until the pull ends. */
@@ -53,17 +59,29 @@ export function createSyncClient({ api, database }: Dependencies): SyncClient {
     }
   }
 
-  return {
-    sync() {
-      if (!queuedRun) {
-        queuedRun = previousRun.then(() => {
-          queuedRun = null;
-          return runSync();
-        });
-        // The callers of this run handle its failure; the next run starts regardless.
-        previousRun = queuedRun.catch(() => {});
-      }
-      return queuedRun;
-    },
-  };
+  function sync(): Promise<void> {
+    if (!queuedRun) {
+      queuedRun = previousRun.then(() => {
+        queuedRun = null;
+        return runSync();
+      });
+      // The callers of this run handle its failure; the next run starts regardless.
+      previousRun = queuedRun.then(
+        () => hasFailed.set(false),
+        () => hasFailed.set(true),
+      );
+    }
+    return queuedRun;
+  }
+
+  async function syncToVersion(version: number): Promise<void> {
+    // The server reports this device's own push too, which the pending sync pulls anyway.
+    await previousRun;
+    // After a restore, the server's version can be below the cursor.
+    if (version !== database.get().position.cursor) {
+      await sync();
+    }
+  }
+
+  return { sync, syncToVersion, hasFailed };
 }

@@ -6,6 +6,7 @@ import { createServerData } from './createServerData';
 import { type FakeRequest, HttpError, type Routes } from './routing';
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
+const HEARTBEAT_INTERVAL_MS = 25_000;
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
@@ -60,14 +61,17 @@ export function createFakeServer() {
     openSocket(_url, handlers) {
       const sendVersion = () =>
         handlers.onMessage(JSON.stringify({ version: data.getVersion() }));
+      let heartbeat;
       Promise.resolve().then(handlers.onOpen);
       return {
         send() {
           data.listeners.add(sendVersion);
+          heartbeat = setInterval(sendVersion, HEARTBEAT_INTERVAL_MS);
           sendVersion();
         },
         close() {
           data.listeners.delete(sendVersion);
+          clearInterval(heartbeat);
           handlers.onClose();
         },
       };
