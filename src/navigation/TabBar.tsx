@@ -14,6 +14,7 @@ import {
   LAYOUT,
   createSurface,
 } from '../theme/layout';
+import { BottomFade } from './BottomFade';
 import type { TabParamList } from './types';
 
 const TABS: Record<keyof TabParamList, { label: string; icon: IconName }> = {
@@ -28,48 +29,51 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const bottom = useBottomInset();
   const startDecision = useStartDecision();
   return (
-    <View style={[styles.bar, { bottom }]}>
-      <View role="tablist" style={styles.capsule}>
-        {state.routes.map((route, index) => {
-          const { label, icon } = TABS[route.name as keyof TabParamList];
-          const isSelected = index === state.index;
-          const color = isSelected ? 'text' : 'captionText';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-              onPress={() => {
-                navigation.emit({
-                  type: 'tabPress',
-                  target: route.key,
-                  canPreventDefault: true,
-                });
-                navigation.navigate(route.name);
-              }}
-            >
-              <Icon name={icon} color={color} />
-              <AppText
-                weight="semiBold"
-                color={color}
-                maxFontSizeMultiplier={1.3}
-                style={styles.label}
+    <>
+      <BottomFade height={bottom + LAYOUT.tabBarHeight + LAYOUT.screenMargin} />
+      <View style={[styles.bar, { bottom }]}>
+        <View role="tablist" style={styles.capsule}>
+          {state.routes.map((route, index) => {
+            const { label, icon } = TABS[route.name as keyof TabParamList];
+            const isSelected = index === state.index;
+            const color = isSelected ? 'text' : 'captionText';
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-selected={isSelected}
+                style={[styles.tab, isSelected && styles.selectedTab]}
+                onPress={() => {
+                  navigation.emit({
+                    type: 'tabPress',
+                    target: route.key,
+                    canPreventDefault: true,
+                  });
+                  navigation.navigate(route.name);
+                }}
               >
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+                <Icon name={icon} color={color} />
+                <AppText
+                  weight="semiBold"
+                  color={color}
+                  maxFontSizeMultiplier={1.3}
+                  style={styles.label}
+                >
+                  {label}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+        <IconButton
+          icon="plus"
+          label="New decision"
+          variant="primary"
+          size={LAYOUT.tabBarHeight}
+          onPress={startDecision}
+        />
       </View>
-      <IconButton
-        icon="plus"
-        label="New decision"
-        variant="primary"
-        size={LAYOUT.tabBarHeight}
-        onPress={startDecision}
-      />
-    </View>
+    </>
   );
 }
 

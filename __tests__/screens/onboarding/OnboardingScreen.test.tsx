@@ -12,7 +12,7 @@ test('discloses AI processing beside Start', async () => {
 
   swipeToSecondPanel();
 
-  expect(screen.getByText(/processed by an AI service/)).toBeOnTheScreen();
+  expect(screen.getByText(/an AI service processes/)).toBeOnTheScreen();
 });
 
 test('starts without a connection', async () => {

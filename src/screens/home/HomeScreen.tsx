@@ -1,16 +1,19 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
-import { ScrollScreen } from '../../components/Screen';
+import { Screen, useScrollContentStyle } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
-import { isLocked } from '../../domain/decision';
+import { type LockedDecision, isLocked } from '../../domain/decision';
 import { formatPlan } from '../../domain/quota';
 import { useClock } from '../../hooks/useClock';
 import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
 import { useLocalState } from '../../hooks/useLocalState';
 import { useDecisions, useUser } from '../../hooks/useRecords';
 import { useStartDecision } from '../../hooks/useStartDecision';
+import { LAYOUT } from '../../theme/layout';
 import { EmailPromptCard } from './EmailPromptCard';
 import { HomeSkeleton } from './HomeSkeleton';
 import { LockedDecisionCard } from './LockedDecisionCard';
@@ -18,7 +21,10 @@ import { SyncNotices } from './SyncNotices';
 import { UndecidedSections } from './UndecidedSections';
 import { useUndecidedItems } from './useUndecidedItems';
 
+const VISIBLE_CARD_COUNT = 5;
+
 export function HomeScreen() {
+  const contentStyle = useScrollContentStyle();
   const lockedDecisions = useDecisions(isLocked);
   const undecidedItems = useUndecidedItems();
   const sortedDecisions = useMemo(
@@ -30,28 +36,47 @@ export function HomeScreen() {
     [lockedDecisions],
   );
 
+  const isEmpty = sortedDecisions.length + undecidedItems.length === 0;
+
   return (
-    <ScrollScreen
+    <Screen
       header={
         <TabHeader title="Home">
           <PlanBadge />
         </TabHeader>
       }
     >
-      <SyncNotices />
-      {sortedDecisions.length > 0 && <SectionLabel label="Locked" />}
-      {sortedDecisions.map(decision => (
-        <LockedDecisionCard key={decision.id} decision={decision} />
-      ))}
-      {undecidedItems.length > 0 && (
-        <UndecidedSections items={undecidedItems} />
-      )}
-      {sortedDecisions.length + undecidedItems.length === 0 && (
-        <HomeEmptyState />
-      )}
-      <EmailPromptCard />
-    </ScrollScreen>
+      <Animated.FlatList
+        data={sortedDecisions}
+        renderItem={renderCard}
+        itemLayoutAnimation={LinearTransition}
+        initialNumToRender={VISIBLE_CARD_COUNT}
+        windowSize={5}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponentStyle={styles.section}
+        ListHeaderComponent={
+          <>
+            <SyncNotices />
+            {sortedDecisions.length > 0 && <SectionLabel label="Locked" />}
+          </>
+        }
+        ListFooterComponentStyle={[styles.section, styles.footer]}
+        ListFooterComponent={
+          <>
+            {undecidedItems.length > 0 && (
+              <UndecidedSections items={undecidedItems} />
+            )}
+            {isEmpty && <HomeEmptyState />}
+            <EmailPromptCard />
+          </>
+        }
+      />
+    </Screen>
   );
+}
+
+function renderCard({ item }: { item: LockedDecision }) {
+  return <LockedDecisionCard decision={item} />;
 }
 
 function PlanBadge() {
@@ -79,3 +104,8 @@ function HomeEmptyState() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: LAYOUT.gap },
+  footer: { flexGrow: 1, paddingTop: LAYOUT.gap },
+});

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -15,6 +14,7 @@ import {
 } from '../../domain/decision';
 import { useClock } from '../../hooks/useClock';
 import { useCountdown } from '../../hooks/useCountdown';
+import { LAYOUT } from '../../theme/layout';
 import { NextTask } from './NextTask';
 
 export const LockedDecisionCard = memo(function LockedDecisionCardView({
@@ -26,31 +26,27 @@ export const LockedDecisionCard = memo(function LockedDecisionCardView({
   const isOutcomeDue = useClock(now => canLogOutcome(decision, now));
   const params = { decisionId: decision.id };
   return (
-    <Animated.View layout={LinearTransition}>
-      <Card style={styles.card}>
-        <Touchable
-          onPress={() => navigation.navigate('DecisionDetail', params)}
-        >
-          <LockedSummary
-            category={CATEGORY_LABELS[decision.category]}
-            title={decision.title}
-            countdown={<CountdownBadge deadline={decision.deadline} />}
-            doneCount={countDoneTasks(decision)}
-            taskCount={decision.tasks.length}
-          />
-        </Touchable>
-        <NextTask decision={decision} />
-        {isOutcomeDue && (
-          <Button
-            label="Log outcome"
-            variant="secondary"
-            isCompact
-            style={styles.outcomeButton}
-            onPress={() => navigation.navigate('Outcome', params)}
-          />
-        )}
-      </Card>
-    </Animated.View>
+    <Card style={styles.card}>
+      <Touchable onPress={() => navigation.navigate('DecisionDetail', params)}>
+        <LockedSummary
+          category={CATEGORY_LABELS[decision.category]}
+          title={decision.title}
+          countdown={<CountdownBadge deadline={decision.deadline} />}
+          doneCount={countDoneTasks(decision)}
+          taskCount={decision.tasks.length}
+        />
+      </Touchable>
+      <NextTask decision={decision} />
+      {isOutcomeDue && (
+        <Button
+          label="Log outcome"
+          variant="secondary"
+          isCompact
+          style={styles.outcomeButton}
+          onPress={() => navigation.navigate('Outcome', params)}
+        />
+      )}
+    </Card>
   );
 });
 
@@ -66,6 +62,6 @@ function CountdownBadge({ deadline }: { deadline: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2 },
+  card: { gap: 2, marginTop: LAYOUT.gap },
   outcomeButton: { marginTop: 10 },
 });

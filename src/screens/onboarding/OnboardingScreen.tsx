@@ -94,8 +94,8 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
                 maxFontSizeMultiplier={1.4}
                 style={styles.consentText}
               >
-                What you type or say to the coach is processed by an AI service.
-                By starting you agree.
+                By starting you agree that an AI service processes what you type
+                or say.
               </AppText>
               <TextLink label="Privacy" url="/privacy" />
             </View>
