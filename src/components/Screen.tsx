@@ -2,12 +2,14 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
   type PropsWithChildren,
   type ReactNode,
+  type Ref,
   useContext,
   useState,
 } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,12 +50,18 @@ export function Screen({ header, children }: ScreenProps) {
   );
 }
 
+type ScrollScreenProps = ScreenProps & {
+  footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+};
+
 /** A screen whose content scrolls. `footer` stays at the bottom, and above the keyboard. */
 export function ScrollScreen({
   header,
   footer,
+  scrollRef,
   children,
-}: ScreenProps & { footer?: ReactNode }) {
+}: ScrollScreenProps) {
   const styles = useThemedStyles(createStyles);
   const contentStyle = useScrollContentStyle();
   const bottomInset = useBottomInset();
@@ -61,6 +69,7 @@ export function ScrollScreen({
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + LAYOUT.screenMargin}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
