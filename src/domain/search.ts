@@ -41,7 +41,10 @@ function foldText(text: string): string {
     .normalize('NFKD')
     .replace(COMBINING_ACCENTS, '')
     .toUpperCase()
-    .replace(REPLACED_CHARACTERS, character => PLAIN_EQUIVALENTS[character] ?? character);
+    .replace(
+      REPLACED_CHARACTERS,
+      character => PLAIN_EQUIVALENTS[character] ?? character,
+    );
 }
 
 function getFoldedText(decision: Decision): string {

@@ -45,7 +45,9 @@ export function computeStatistics(
 export function getMedian(values: readonly number[]): number {
   const sorted = [...values].sort((a, b) => a - b);
   const middleIndex = (sorted.length - 1) / 2;
-  return getMean(sorted.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
+  return getMean(
+    sorted.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1),
+  );
 }
 
 function getMean(values: readonly number[]): number {
@@ -100,7 +102,9 @@ function computeForecast(
   if (predicted.length < MIN_FORECAST_COUNT) {
     return null;
   }
-  const expectedPercent = Math.round(getMean(predicted.flatMap(({ confidence }) => confidence ?? [])));
+  const expectedPercent = Math.round(
+    getMean(predicted.flatMap(({ confidence }) => confidence ?? [])),
+  );
   const actualPercent = getFollowThroughPercent(predicted);
   return {
     expectedPercent,
