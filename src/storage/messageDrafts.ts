@@ -1,3 +1,4 @@
+import type { SendAttempt } from '../domain/sendAttempt';
 import { type ValueKey, buildUserKey, listValues } from './valueKeys';
 
 /** Unsent text of a coaching session. Until its first reply, it is all there is of a decision. */
@@ -6,6 +7,8 @@ export type MessageDraft = {
   text: string;
   viaVoice: boolean;
   updatedAt: string;
+  /** The latest send. Its text stays in `text` until the message is stored on this device. */
+  attempt?: SendAttempt;
 };
 
 export function getMessageDraftKey(decisionId: string): ValueKey<MessageDraft> {

@@ -1,6 +1,124 @@
-import { StackHeader } from '../../components/Header';
-import { ScrollScreen } from '../../components/Screen';
+import { useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Banner } from '../../components/Banner';
+import { Screen, useBottomInset } from '../../components/Screen';
+import {
+  countRemainingMessages,
+  listConversationItems,
+} from '../../domain/conversation';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocalState } from '../../hooks/useLocalState';
+import { useDecision } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/types';
+import { CONTENT_COLUMN, LAYOUT } from '../../theme/layout';
+import type { Decision } from '../../types/records';
+import { CoachingHeader } from './CoachingHeader';
+import { StarterPrompt } from './StarterPrompt';
+import { SummaryCard } from './SummaryCard';
+import type { SessionEndReason } from './composer/SessionEnd';
+import { SessionFooter } from './composer/SessionFooter';
+import { ConversationPlaceholder } from './thread/ConversationPlaceholder';
+import { Thread } from './thread/Thread';
+import { useSessionMessages } from './useSessionMessages';
 
-export function CoachingScreen() {
-  return <ScrollScreen header={<StackHeader title="Sharpen" />} />;
+export function CoachingScreen({ route }: ScreenProps<'Coaching'>) {
+  const { decisionId } = route.params;
+  return <CoachingSession key={decisionId} decisionId={decisionId} />;
 }
+
+function CoachingSession({ decisionId }: { decisionId: string }) {
+  const decision = useDecision(decisionId);
+  const isDeleted = useIsDeleted(decision);
+  const isOnline = useIsOnline();
+  const bottomInset = useBottomInset();
+  const fieldRef = useRef<TextInput>(null);
+  const reopenCount = decision?.reopenCount ?? 0;
+  const { conversation, messages, storedIds, isAwaitingReply } =
+    useSessionMessages(decisionId, reopenCount);
+  const remainingCount = countRemainingMessages(messages, reopenCount);
+  const items = listConversationItems(messages, decision?.reopens ?? []);
+  const endReason = isDeleted
+    ? 'deleted'
+    : getEndReason(decision, remainingCount);
+
+  function renderConversation() {
+    if (items.length > 0 && !conversation.isError) {
+      return <Thread items={items} isAwaitingReply={isAwaitingReply} />;
+    }
+    return decision ? (
+      <ConversationPlaceholder conversation={conversation} />
+    ) : (
+      <StarterPrompt
+        decisionId={decisionId}
+        onChoose={() => fieldRef.current?.focus()}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <CoachingHeader
+          decisionId={decisionId}
+          decision={decision}
+          canLock={decision !== undefined && !endReason}
+        />
+      }
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={LAYOUT.gap - bottomInset}
+        style={styles.body}
+      >
+        <View style={styles.notices}>
+          {!isOnline && !endReason && (
+            <Banner
+              icon="wifi-off"
+              message="Offline: coaching needs a connection."
+            />
+          )}
+          {decision?.summary && (
+            <SummaryCard
+              summary={decision.summary}
+              isReady={decision.isReady}
+            />
+          )}
+        </View>
+        {renderConversation()}
+        <SessionFooter
+          decisionId={decisionId}
+          storedIds={storedIds}
+          remainingCount={remainingCount}
+          endReason={endReason}
+          fieldRef={fieldRef}
+        />
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+/** True when the decision had a record while the screen was open, and a complete pull has none. */
+function useIsDeleted(decision: Decision | undefined): boolean {
+  const isPullComplete = useLocalState(state => state.position.isComplete);
+  const [hadRecord, setHadRecord] = useState(false);
+  if (decision && !hadRecord) {
+    setHadRecord(true);
+  }
+  return hadRecord && !decision && isPullComplete;
+}
+
+function getEndReason(
+  decision: Decision | undefined,
+  remainingCount: number,
+): SessionEndReason | null {
+  if (decision?.status === 'locked' || decision?.status === 'closed') {
+    return decision.status;
+  }
+  return remainingCount === 0 ? 'full' : null;
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  notices: { ...CONTENT_COLUMN, gap: 8 },
+});

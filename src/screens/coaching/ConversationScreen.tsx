@@ -1,6 +1,39 @@
+import { FlatList } from 'react-native';
 import { StackHeader } from '../../components/Header';
-import { ScrollScreen } from '../../components/Screen';
+import { MissingDecisionScreen } from '../../components/MissingDecisionScreen';
+import { Screen, useScrollContentStyle } from '../../components/Screen';
+import { listConversationItems } from '../../domain/conversation';
+import { useConversation } from '../../hooks/useConversation';
+import { useDecision } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/types';
+import { ConversationPlaceholder } from './thread/ConversationPlaceholder';
+import { ConversationRow } from './thread/ConversationRow';
+import { useMessageActions } from './thread/useMessageActions';
 
-export function ConversationScreen() {
-  return <ScrollScreen header={<StackHeader title="Conversation" />} />;
+/** All sessions of a decision, read-only and from the first message. */
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
+  const { decisionId } = route.params;
+  const decision = useDecision(decisionId);
+  const conversation = useConversation(decisionId);
+  const contentStyle = useScrollContentStyle();
+  const { selectMessage, actionsSheet } = useMessageActions();
+  if (!decision) {
+    return <MissingDecisionScreen />;
+  }
+  return (
+    <Screen header={<StackHeader title="Conversation" />}>
+      {conversation.data?.length ? (
+        <FlatList
+          data={listConversationItems(conversation.data, decision.reopens)}
+          renderItem={({ item }) => (
+            <ConversationRow item={item} onSelect={selectMessage} />
+          )}
+          contentContainerStyle={contentStyle}
+        />
+      ) : (
+        <ConversationPlaceholder conversation={conversation} />
+      )}
+      {actionsSheet}
+    </Screen>
+  );
 }

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  type MutationState,
+  useMutation,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { v4 as createUuid } from 'uuid';
+import { hasErrorCode } from '../../api/ApiError';
+import { useClient } from '../../context/ClientContext';
+import { normalizeText } from '../../domain/text';
+import { useRequestSync } from '../../hooks/useRequestSync';
+import type { Message } from '../../types/records';
+import { completeAttempt, getDraft, updateDraft } from './draftStorage';
+
+type MessageContent = { text: string; viaVoice: boolean };
+type OutgoingMessage = MessageContent & { id: string };
+export type SendState = MutationState<Message, Error, OutgoingMessage>;
+
+function getMutationKey(decisionId: string): string[] {
+  return ['sendMessage', decisionId];
+}
+
+/** Returns a decision's recent sends, oldest first. They outlive the screen, but not the process. */
+export function useSendStates(decisionId: string): SendState[] {
+  return useMutationState<SendState>({
+    filters: { mutationKey: getMutationKey(decisionId) },
+  });
+}
+
+/** Returns a function that sends a text from the composer. Unchanged text keeps its message id. */
+export function useSendMessage(
+  decisionId: string,
+): (content: MessageContent) => void {
+  const { api, database, syncClient } = useClient();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const requestSync = useRequestSync();
+  const mutationKey = getMutationKey(decisionId);
+
+  const { mutate } = useMutation({
+    mutationKey,
+    async mutationFn(message: OutgoingMessage) {
+      const { id, text, viaVoice } = message;
+      // The id is stored before the request, so that a retry after a restart repeats it.
+      await updateDraft(database, decisionId, {
+        text,
+        viaVoice,
+        attempt: { id, text },
+      });
+      if (database.get().outbox.length > 0) {
+        await syncClient.sync();
+      }
+      return (await api.sendMessage(decisionId, message)).reply;
+    },
+    onSuccess(_reply, { id }) {
+      syncClient
+        .sync()
+        .then(() => completeAttempt(database, decisionId, id), requestSync);
+    },
+    // The pull shows whether the message was stored after all, or the decision changed.
+    onError: requestSync,
+  });
+
+  function handleError(error: Error): void {
+    if (hasErrorCode(error, 'quota_exceeded') && navigation.isFocused()) {
+      navigation.navigate('Paywall', { next: 'previousScreen' });
+    }
+  }
+
+  return content => {
+    if (queryClient.isMutating({ mutationKey })) {
+      return;
+    }
+    const text = normalizeText(content.text);
+    const { attempt } = getDraft(database, decisionId);
+    const id = attempt?.text === text ? attempt.id : createUuid();
+    mutate({ ...content, id, text }, { onError: handleError });
+  };
+}
