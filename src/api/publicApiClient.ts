@@ -1,35 +1,39 @@
 import type { Schemas, SessionToken } from '../types/records';
-import type { SendRequest } from './httpClient';
+import type { Request, SendRequest } from './httpClient';
 
 export type PublicApiClient = ReturnType<typeof createPublicApiClient>;
 
 /** The endpoints that work without a session, or that create one. */
 export function createPublicApiClient(send: SendRequest) {
-  const post = <Body>(url: string, data?: unknown, token?: string | null) =>
-    send<Body>({ method: 'POST', url, data, token });
+  const post = <Body>(url: string, request: Request) =>
+    send<Body>({ method: 'POST', url, ...request });
 
   return {
-    signInAnonymously: (signIn: Schemas['AnonymousSignIn']) =>
-      post<SessionToken>('/auth/anonymous', signIn),
+    signInAnonymously: (
+      data: Schemas['AnonymousSignIn'],
+      signal: AbortSignal,
+    ) => post<SessionToken>('/auth/anonymous', { data, signal }),
 
     refreshToken: (token: string) =>
-      post<SessionToken>('/auth/refresh', undefined, token),
+      post<SessionToken>('/auth/refresh', { token }),
 
     requestEmailCode: (email: string) =>
-      post<void>('/auth/email/request', { email }),
+      post<void>('/auth/email/request', { data: { email } }),
 
+    /** With an anonymous user's `token`, the server links or merges that user. */
     verifyEmailCode: (
       email: string,
       code: string,
-      anonymousToken: string | null,
+      token: string | null,
+      signal: AbortSignal,
     ) =>
-      post<Schemas['EmailSessionToken']>(
-        '/auth/email/verify',
-        { email, code },
-        anonymousToken,
-      ),
+      post<Schemas['EmailSessionToken']>('/auth/email/verify', {
+        data: { email, code },
+        token,
+        signal,
+      }),
 
-    sendDiagnostics: (report: Schemas['Diagnostics']) =>
-      post<void>('/diagnostics', report),
+    sendDiagnostics: (data: Schemas['Diagnostics']) =>
+      post<void>('/diagnostics', { data }),
   };
 }

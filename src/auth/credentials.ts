@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { SecureStorage } from '../services/SecureStorage';
 
 const STORAGE_KEY = 'credentials';
@@ -35,13 +36,15 @@ export async function loadCredentials(
   return json ? JSON.parse(json) : EMPTY_CREDENTIALS;
 }
 
-export function saveCredentials(
+/** Returns a function that stores credentials in call order. EMPTY_CREDENTIALS removes them. */
+export function createCredentialsWriter(
   storage: SecureStorage,
-  credentials: Credentials,
-): Promise<void> {
-  return storage.setItem(STORAGE_KEY, JSON.stringify(credentials));
-}
-
-export function removeCredentials(storage: SecureStorage): Promise<void> {
-  return storage.removeItem(STORAGE_KEY);
+): (credentials: Credentials) => Promise<void> {
+  const mutex = new Mutex();
+  return credentials =>
+    mutex.runExclusive(() =>
+      credentials === EMPTY_CREDENTIALS
+        ? storage.removeItem(STORAGE_KEY)
+        : storage.setItem(STORAGE_KEY, JSON.stringify(credentials)),
+    );
 }

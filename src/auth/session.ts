@@ -10,10 +10,9 @@ import { createObservable } from '../utils/observable';
 import {
   type Credentials,
   EMPTY_CREDENTIALS,
+  createCredentialsWriter,
   createInstallSecret,
   loadCredentials,
-  removeCredentials,
-  saveCredentials,
 } from './credentials';
 
 const TOKEN_RENEWAL_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -33,6 +32,10 @@ type Dependencies = {
   device: Device;
 };
 
+function toCredentials({ token, userId }: SessionToken): Credentials {
+  return { installSecret: null, userId, token, tokenIssuedAt: Date.now() };
+}
+
 /** Owns the device's identity: Start, tokens, e-mail sign-in and the local wipe. */
 export async function openSession({
   publicApi,
@@ -46,8 +49,12 @@ export async function openSession({
     ? await loadCredentials(secureStorage)
     : EMPTY_CREDENTIALS;
   let identity = new AbortController();
-  const tokenMutex = new Mutex();
+  const writeCredentials = createCredentialsWriter(secureStorage);
   const status = createObservable(computeStatus());
+  // Held while a token is requested from the server.
+  const tokenMutex = new Mutex();
+  // Held while the device changes its user. It never waits for the network.
+  const identityMutex = new Mutex();
 
   function computeStatus(): SessionStatus {
     if (!hasStarted()) {
@@ -58,31 +65,30 @@ export async function openSession({
       : 'signInRequired';
   }
 
-  async function storeCredentials(
-    changes: Partial<Credentials>,
-  ): Promise<void> {
-    credentials = { ...credentials, ...changes };
-    await saveCredentials(secureStorage, credentials);
+  /** The credentials apply at once, and until the next launch even if the write fails. */
+  function setCredentials(nextCredentials: Credentials): Promise<void> {
+    credentials = nextCredentials;
     status.set(computeStatus());
+    return writeCredentials(credentials);
   }
 
-  function storeToken(
-    { token, userId }: SessionToken,
-    changes?: Partial<Credentials>,
-  ) {
-    return storeCredentials({
-      token,
-      userId,
-      tokenIssuedAt: Date.now(),
-      ...changes,
-    });
+  function storeToken(result: SessionToken): Promise<void> {
+    const { installSecret } = credentials;
+    return setCredentials({ ...toCredentials(result), installSecret });
   }
 
-  /** Cancels the requests of the current identity, so that none of their responses is used. */
-  function endIdentity(): void {
+  /**
+   * Removes the current user's data, then cancels their requests, so that no response is used.
+   * If the removal fails, the current user stays signed in.
+   */
+  async function replaceIdentity(
+    removeData: () => Promise<void>,
+    nextCredentials: Credentials,
+  ): Promise<void> {
+    await removeData();
     identity.abort();
     identity = new AbortController();
-    credentials = EMPTY_CREDENTIALS;
+    await setCredentials(nextCredentials);
   }
 
   async function markStarted(): Promise<void> {
@@ -90,70 +96,80 @@ export async function openSession({
     status.set(computeStatus());
   }
 
-  async function signOut(): Promise<void> {
-    endIdentity();
-    await database.clear();
-    status.set(computeStatus());
-    await removeCredentials(secureStorage);
-  }
-
-  async function signInAnonymously(installSecret: string): Promise<void> {
-    const { signal } = identity;
-    const timeZone = device.getTimeZone();
-    const result = await publicApi.signInAnonymously({
-      installSecret,
-      timeZone,
-    });
-    if (signal.aborted) {
+  /** Gives an anonymous user without a token a new one. The caller holds `tokenMutex`. */
+  async function ensureAnonymousToken(): Promise<void> {
+    const { token, installSecret, userId } = credentials;
+    if (token || !installSecret) {
       return;
     }
-    const isSameUser =
-      credentials.userId === null || credentials.userId === result.userId;
-    await (isSameUser
+    const { signal } = identity;
+    const result = await publicApi.signInAnonymously(
+      { installSecret, timeZone: device.getTimeZone() },
+      signal,
+    );
+    throwIfAborted(signal);
+    await (userId === null || userId === result.userId
       ? storeToken(result)
-      : storeCredentials({ installSecret: null }));
+      : setCredentials({ ...credentials, installSecret: null }));
   }
 
-  /** Resolves the token, creating the anonymous user at the first connection. */
-  function getToken(): Promise<string> {
-    return tokenMutex.runExclusive(async () => {
-      if (!credentials.token && credentials.installSecret) {
-        await signInAnonymously(credentials.installSecret);
-      }
-      if (!credentials.token) {
-        throw new ApiError(
-          `no token in session status ${status.get()}`,
-          'sign_in_required',
-          401,
-        );
-      }
-      return credentials.token;
-    });
+  async function storeEmailSignIn(result: SessionToken): Promise<void> {
+    if (result.userId === credentials.userId) {
+      await setCredentials(toCredentials(result));
+    } else {
+      await replaceIdentity(
+        hasStarted() ? database.dropRecords : database.clear,
+        toCredentials(result),
+      );
+    }
+    await markStarted();
   }
 
   return {
     status,
-    getToken,
-    signOut,
 
     isAnonymous: () => credentials.installSecret !== null,
 
     /** Aborts when the device signs out or changes its user. */
     getIdentitySignal: () => identity.signal,
 
+    /** Resolves the token, creating the anonymous user at the first connection. */
+    getToken: (): Promise<string> =>
+      tokenMutex.runExclusive(async () => {
+        await ensureAnonymousToken();
+        if (!credentials.token) {
+          throw new ApiError(
+            `no token in session status ${status.get()}`,
+            'sign_in_required',
+            401,
+          );
+        }
+        return credentials.token;
+      }),
+
     /** Begins a new anonymous identity. It needs no connection. */
-    async start(): Promise<void> {
-      endIdentity();
-      await database.clear();
-      await storeCredentials({ installSecret: createInstallSecret() });
-      await markStarted();
-    },
+    start: (): Promise<void> =>
+      identityMutex.runExclusive(async () => {
+        await replaceIdentity(database.clear, {
+          ...EMPTY_CREDENTIALS,
+          installSecret: createInstallSecret(),
+        });
+        await markStarted();
+      }),
+
+    /** Removes the user's data and credentials from the device. */
+    signOut: (): Promise<void> =>
+      identityMutex.runExclusive(() =>
+        replaceIdentity(database.clear, EMPTY_CREDENTIALS),
+      ),
 
     /** Forgets a token that the server refused. Only an anonymous user gets a new one unasked. */
     async discardToken(token: string): Promise<void> {
       if (token === credentials.token) {
+        // A link whose response was lost leaves the install secret in place.
         const isLinked = Boolean(database.get().records.user?.email);
-        await storeCredentials({
+        await setCredentials({
+          ...credentials,
           token: null,
           ...(isLinked && { installSecret: null }),
         });
@@ -171,28 +187,32 @@ export async function openSession({
     },
 
     /** Links the address, or signs in to its account and merges the anonymous user into it. */
-    async signInWithEmail(
+    signInWithEmail(
       email: string,
       code: string,
     ): Promise<{ isNewAccount: boolean }> {
-      const anonymousToken = credentials.installSecret
-        ? await getToken()
-        : null;
+      const { signal } = identity;
       // While the server merges, the anonymous token stops working; no request may renew it.
       return tokenMutex.runExclusive(async () => {
+        await ensureAnonymousToken();
         const result = await publicApi.verifyEmailCode(
           email,
           code,
-          anonymousToken,
+          credentials.token,
+          signal,
         );
-        if (result.userId !== credentials.userId) {
-          endIdentity();
-          await (hasStarted() ? database.dropRecords() : database.clear());
-        }
-        await storeToken(result, { installSecret: null });
-        await markStarted();
+        await identityMutex.runExclusive(() => {
+          throwIfAborted(signal);
+          return storeEmailSignIn(result);
+        });
         return { isNewAccount: result.isNewAccount };
       });
     },
   };
+}
+
+function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) {
+    throw new ApiError('the identity changed during the request', 'cancelled');
+  }
 }
