@@ -17,6 +17,7 @@ import { LAYOUT } from '../../theme/layout';
 import { EmailPromptCard } from './EmailPromptCard';
 import { HomeSkeleton } from './HomeSkeleton';
 import { LockedDecisionCard } from './LockedDecisionCard';
+import { SessionNotice } from './SessionNotice';
 import { SyncNotices } from './SyncNotices';
 import { UndecidedSections } from './UndecidedSections';
 import { useUndecidedItems } from './useUndecidedItems';
@@ -56,6 +57,7 @@ export function HomeScreen() {
         ListHeaderComponentStyle={styles.section}
         ListHeaderComponent={
           <>
+            <SessionNotice />
             <SyncNotices />
             {sortedDecisions.length > 0 && <SectionLabel label="Locked" />}
           </>

@@ -1,0 +1,11 @@
+import { Banner } from '../../components/Banner';
+
+/** `action` completes "Offline: … needs a connection." */
+export function OfflineBanner({ action }: { action: string }) {
+  return (
+    <Banner
+      icon="cloud-off-outline"
+      message={`Offline: ${action} needs a connection.`}
+    />
+  );
+}
