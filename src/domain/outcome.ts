@@ -1,4 +1,4 @@
-import type { OutcomeResult } from '../types/records';
+import type { Decision, OutcomeResult } from '../types/records';
 
 export const OUTCOME_LABELS: Record<
   OutcomeResult,
@@ -26,3 +26,17 @@ export const OUTCOME_TONES = {
   differently: 'neutral',
   not_done: 'error',
 } as const satisfies Record<OutcomeResult, string>;
+
+export const MAX_OUTCOME_VALUE = 5;
+
+/** Returns what the user predicted at the lock, or null when they predicted nothing. */
+export function formatPrediction({
+  expectedResult,
+  confidence,
+}: Decision): string | null {
+  const lines = [
+    expectedResult && `You expected: ${expectedResult}`,
+    confidence && `You were ${confidence}% sure of following through.`,
+  ];
+  return lines.filter(Boolean).join('\n') || null;
+}

@@ -1,0 +1,25 @@
+import { CardGroup } from '../../components/Card';
+import { formatPrediction } from '../../domain/outcome';
+import { listRejectedOptions } from '../../domain/decisionHistory';
+import type { Decision } from '../../types/records';
+import { LabelledText } from './LabelledText';
+
+/** What the user had in mind at the lock. Parts that they left empty are omitted. */
+export function ReasoningCard({ decision }: { decision: Decision }) {
+  const rows = [
+    { label: 'If it gets hard', text: decision.summary?.contingencyPlan },
+    { label: 'Because', text: decision.reasoning },
+    { label: 'Your prediction', text: formatPrediction(decision) },
+    { label: 'Passed over', text: listRejectedOptions(decision).join('\n') },
+  ].filter(({ text }) => text);
+
+  return rows.length === 0 ? null : (
+    <CardGroup>
+      {rows.map(({ label, text }) => (
+        <LabelledText key={label} label={label} variant="small">
+          {text}
+        </LabelledText>
+      ))}
+    </CardGroup>
+  );
+}

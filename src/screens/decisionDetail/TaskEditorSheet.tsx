@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { getTaskLimitError } from '../../domain/tasks';
+import { getTextError, normalizeText } from '../../domain/text';
+import { useLocalValue } from '../../hooks/useLocalValue';
+import { useSubmission } from '../../hooks/useSubmission';
+import { buildUserKey } from '../../storage/valueKeys';
+import type { Decision, Task } from '../../types/records';
+
+/** `task` is null for a new task. `key` differs each time the sheet opens. */
+export type TaskEditor = { task: Task | null; key: number };
+
+type TaskFormProps = {
+  decision: Decision;
+  task: Task | null;
+  onClose(): void;
+  onDelete(task: Task): void;
+};
+
+type TaskEditorSheetProps = Omit<TaskFormProps, 'task'> & {
+  editor: TaskEditor;
+  isOpen: boolean;
+};
+
+export function TaskEditorSheet({
+  editor: { task, key },
+  isOpen,
+  ...formProps
+}: TaskEditorSheetProps) {
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={formProps.onClose}
+      title={task ? 'Edit task' : 'New task'}
+    >
+      <TaskForm key={key} task={task} {...formProps} />
+    </Sheet>
+  );
+}
+
+function TaskForm({ decision, task, onClose, onDelete }: TaskFormProps) {
+  const [draft, setDraft] = useLocalValue(
+    buildUserKey<string>(`taskTitle/${task?.id ?? 'new'}/${decision.id}`),
+  );
+  // Once saved, the title stays in the field while the sheet closes.
+  const [savedTitle, setSavedTitle] = useState<string | null>(null);
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const { isSubmitted, submit } = useSubmission();
+  const text = savedTitle ?? draft ?? task?.title ?? '';
+  const error =
+    getTextError('taskTitle', text) ??
+    (task ? null : getTaskLimitError(decision));
+
+  function submitTitle(title: string): Promise<boolean> {
+    const fields = { decisionId: decision.id, title };
+    return task
+      ? submit({ type: 'updateTask', taskId: task.id, ...fields })
+      : submit({ type: 'createTask', taskId: createUuid(), ...fields });
+  }
+
+  async function save() {
+    setHasAttempted(true);
+    const title = normalizeText(text);
+    if (!error && (title === task?.title || (await submitTitle(title)))) {
+      setSavedTitle(title);
+      setDraft(undefined);
+      onClose();
+    }
+  }
+
+  return (
+    <>
+      <Card>
+        <TextField
+          label="Task"
+          isLabelHidden
+          placeholder="One concrete step"
+          autoFocus
+          multiline
+          submitBehavior="submit"
+          returnKeyType="done"
+          value={text}
+          onChangeText={setDraft}
+          onSubmitEditing={save}
+          error={!isSubmitted && (hasAttempted || text.trim()) ? error : null}
+          style={styles.input}
+        />
+      </Card>
+      <Button label={task ? 'Save' : 'Add task'} onPress={save} />
+      {task && (
+        <Button
+          label="Delete task"
+          variant="destructive"
+          onPress={() => {
+            setDraft(undefined);
+            onClose();
+            onDelete(task);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { maxHeight: 132 },
+});

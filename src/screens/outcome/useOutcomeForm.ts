@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { getTextError, normalizeText } from '../../domain/text';
+import { useLocalValue } from '../../hooks/useLocalValue';
+import { useSubmission } from '../../hooks/useSubmission';
+import { buildUserKey } from '../../storage/valueKeys';
+import type { Decision, OutcomeResult } from '../../types/records';
+
+type OutcomeForm = {
+  result: OutcomeResult | null;
+  value: number | null;
+  note: string;
+};
+
+export type OutcomeFieldName = keyof OutcomeForm;
+
+const EMPTY_FORM: OutcomeForm = { result: null, value: null, note: '' };
+
+type Callbacks = {
+  onInvalid(fieldName: OutcomeFieldName): void;
+  onSaved(): void;
+};
+
+export function useOutcomeForm(
+  decision: Decision,
+  { onInvalid, onSaved }: Callbacks,
+) {
+  const { haptics } = useServices();
+  const [form = EMPTY_FORM, setForm] = useLocalValue(
+    buildUserKey<OutcomeForm>(`outcomeForm/${decision.id}`),
+  );
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const { isSubmitted, submit } = useSubmission();
+  const { result, value, note } = form;
+  const errors = {
+    result: result === null ? 'Choose what happened.' : null,
+    value: value === null ? 'Choose a number from 1 to 5.' : null,
+    note: getTextError('outcomeNote', note),
+  };
+
+  async function save(): Promise<void> {
+    setHasAttempted(true);
+    if (result === null) {
+      return onInvalid('result');
+    }
+    if (value === null) {
+      return onInvalid('value');
+    }
+    if (errors.note) {
+      return onInvalid('note');
+    }
+    const isStored = await submit({
+      type: 'closeDecision',
+      decisionId: decision.id,
+      lockId: decision.lockId,
+      result,
+      value,
+      note: normalizeText(note),
+    });
+    if (isStored) {
+      haptics.trigger('success');
+      onSaved();
+      setForm(undefined);
+    }
+  }
+
+  return {
+    form,
+    isSubmitted,
+    save,
+    update: (changes: Partial<OutcomeForm>) => setForm({ ...form, ...changes }),
+    /** An empty field shows its error only after an attempt to save. */
+    getError: (name: OutcomeFieldName) =>
+      hasAttempted || form[name] ? errors[name] : null,
+  };
+}
