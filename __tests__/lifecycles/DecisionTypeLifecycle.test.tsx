@@ -3,6 +3,7 @@ import { createMutation } from '../../src/sync/createMutation';
 import { buildLockedDecision } from '../../test/builders';
 import { buildHistory, buildLockedAfter } from '../../test/historyBuilders';
 import { advanceTime, renderApp, settle } from '../../test/renderApp';
+import { renderDuringFirstPull } from '../../test/renderDuringFirstPull';
 
 function listSavedCounts(server) {
   const saves = server
@@ -92,4 +93,13 @@ test('does not repeat a save that the server does not store', async () => {
   await advanceTime(10_000);
 
   expect(listSavedCounts(server)).toEqual([5]);
+});
+
+test('saves only after the last page of a pull', async () => {
+  const { server, finishPull } = await renderDuringFirstPull(buildHistory(5));
+  server.data.putDecision(buildLockedAfter(1));
+
+  await finishPull();
+
+  expect(listSavedCounts(server)).toEqual([6]);
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { formatDate } from '../../../src/utils/formatting';
 import { buildHistory, buildLockedAfter } from '../../../test/historyBuilders';
 import { press, renderApp, settle } from '../../../test/renderApp';
+import { renderDuringFirstPull } from '../../../test/renderDuringFirstPull';
 
 async function renderType(decisions, options) {
   const app = await renderApp({ decisions, ...options });
@@ -126,4 +127,12 @@ test('says when sharing fails', async () => {
   await press('Share');
 
   expect(screen.getByText("Couldn't share. Try again.")).toBeOnTheScreen();
+});
+
+test('shows a skeleton during the first pull', async () => {
+  await renderDuringFirstPull(buildHistory(5));
+
+  await press('Type', 'tab');
+
+  expect(screen.getByLabelText('Loading your decision type')).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import {
   getTimestampAt,
 } from '../../../test/historyBuilders';
 import { press, renderApp, typeText } from '../../../test/renderApp';
+import { renderDuringFirstPull } from '../../../test/renderDuringFirstPull';
 
 async function renderHistory(decisions, options) {
   const app = await renderApp({ decisions, ...options });
@@ -198,5 +199,25 @@ describe('search', () => {
     await press('Close search');
 
     expect(screen.getByText('Close the café')).toBeOnTheScreen();
+  });
+});
+
+describe('during the first pull', () => {
+  test('shows a skeleton instead of partial statistics', async () => {
+    await renderDuringFirstPull(buildHistory(2));
+
+    await press('Record', 'tab');
+
+    expect(screen.getByLabelText('Loading your record')).toBeOnTheScreen();
+    expect(screen.queryByText('100%')).toBeNull();
+  });
+
+  test('says that loading needs a connection', async () => {
+    const { setOnline } = await renderDuringFirstPull(buildHistory(2));
+    await press('Record', 'tab');
+
+    await setOnline(false);
+
+    expect(screen.getByText(/your record will load/)).toBeOnTheScreen();
   });
 });

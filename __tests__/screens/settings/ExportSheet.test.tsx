@@ -10,6 +10,7 @@ import {
   getTimestampIn,
 } from '../../../test/builders';
 import { press, renderApp } from '../../../test/renderApp';
+import { renderDuringFirstPull } from '../../../test/renderDuringFirstPull';
 
 async function openExportSheet() {
   await press('Settings');
@@ -104,4 +105,12 @@ describe('when the file cannot be shared', () => {
 
     expect(services.sharing.state.getState().sharedFile).not.toBeNull();
   });
+});
+
+test('warns that the file is incomplete during the first pull', async () => {
+  await renderDuringFirstPull([buildClosedDecision()]);
+
+  await openExportSheet();
+
+  expect(screen.getByText(/still downloading/)).toBeOnTheScreen();
 });

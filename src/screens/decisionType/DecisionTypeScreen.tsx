@@ -2,6 +2,7 @@ import { max } from 'date-fns/max';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { FirstPullOfflineBanner } from '../../components/FirstPullOfflineBanner';
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { ScrollScreen } from '../../components/Screen';
@@ -35,7 +36,10 @@ export function DecisionTypeScreen() {
     return (
       <ScrollScreen header={<TabHeader title={TITLE} />}>
         {isLoading ? (
-          <TypeSkeleton />
+          <>
+            <FirstPullOfflineBanner />
+            <TypeSkeleton />
+          </>
         ) : (
           <LockedType closedCount={closedDecisions.length} />
         )}

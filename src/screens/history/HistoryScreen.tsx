@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { ChipGroup } from '../../components/Chip';
+import { FirstPullOfflineBanner } from '../../components/FirstPullOfflineBanner';
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollScreen } from '../../components/Screen';
@@ -34,7 +35,10 @@ export function HistoryScreen() {
   return (
     <ScrollScreen header={<TabHeader title="Record" />}>
       {isLoading ? (
-        <HistorySkeleton />
+        <>
+          <FirstPullOfflineBanner />
+          <HistorySkeleton />
+        </>
       ) : (
         <>
           <StatisticsCards />
