@@ -20,7 +20,9 @@ export function createHttpClient(
     baseURL: baseUrl,
     adapter: transport.sendRequest,
     timeout: TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
+    // A success that is not JSON, such as a proxy's page, must fail instead of passing as a body.
+    responseType: 'json',
+    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
   });
   return async ({ token, headers, ...request }) => {
     try {

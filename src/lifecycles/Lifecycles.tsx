@@ -4,6 +4,7 @@ import { CalendarLifecycle } from './CalendarLifecycle';
 import { DecisionTypeLifecycle } from './DecisionTypeLifecycle';
 import { ReminderLifecycle } from './ReminderLifecycle';
 import { SyncLifecycle } from './SyncLifecycle';
+import { SyncToastLifecycle } from './SyncToastLifecycle';
 import { TaskSuggestionLifecycle } from './TaskSuggestionLifecycle';
 
 /** Mounts the components that render nothing and keep background state current. */
@@ -13,6 +14,7 @@ export function Lifecycles() {
     <>
       {/* It stays mounted while signed out, to cancel the previous user's reminders. */}
       <ReminderLifecycle />
+      <SyncToastLifecycle />
       {status !== 'signedOut' && (
         <>
           <CalendarLifecycle />

@@ -14,8 +14,11 @@ import {
   KEYS,
   PREFIXES,
   type StoredData,
+  isDeviceKey,
+  isRecordKey,
   loadStoredData,
   readEntries,
+  removeEntries,
   writeEntries,
 } from './storageFormat';
 import type { ValueKey } from './valueKeys';
@@ -27,8 +30,8 @@ export type LocalState = StoredData & {
   generation: number;
   /** Increments when any stored conversation changes. */
   conversationRevision: number;
-  /** True from a failed write until the user dismisses the notice. */
-  hasWriteFailed: boolean;
+  /** The number of failed writes since the user last dismissed the notice. */
+  writeFailureCount: number;
 };
 
 export type LocalDatabase = Awaited<ReturnType<typeof openLocalDatabase>>;
@@ -42,7 +45,7 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
     records: applyMutations(data.serverRecords, data.outbox),
     generation: 0,
     conversationRevision: 0,
-    hasWriteFailed: false,
+    writeFailureCount: 0,
   });
 
   function publish(changes: Partial<LocalState>): void {
@@ -61,39 +64,38 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
       try {
         await write(state.get());
       } catch (error) {
-        publish({ hasWriteFailed: true });
+        publish({ writeFailureCount: state.get().writeFailureCount + 1 });
         throw error;
       }
     });
   }
 
-  async function dropRecordsAnd(
-    shouldRemove: (key: string) => boolean,
-  ): Promise<void> {
-    const isRecordKey = (key: string) =>
-      [KEYS.user, KEYS.position].includes(key) ||
-      [PREFIXES.decision, PREFIXES.conversation].some(prefix =>
-        key.startsWith(prefix),
-      );
-    const keys = await storage.getAllKeys();
-    await storage.removeMany(
-      keys.filter(key => isRecordKey(key) || shouldRemove(key)),
-    );
-    publish({
+  /**
+   * Returns the state without records. The position is removed last: after an interruption, its
+   * old epoch makes the next sync drop the remaining records.
+   */
+  async function removeRecords(): Promise<Partial<LocalState>> {
+    const recordKeys = (await storage.getAllKeys()).filter(isRecordKey);
+    await removeEntries(storage, [...recordKeys, KEYS.position]);
+    return {
       serverRecords: { user: null, decisions: new Map() },
       position: INITIAL_POSITION,
       generation: state.get().generation + 1,
-    });
+    };
   }
 
   return {
     get: state.get,
     subscribe: state.subscribe,
 
-    /** Appends to the outbox. Screens see the mutations once they are safely stored. */
+    /** Appends to the outbox, except ids already there. Screens see a mutation once it is stored. */
     enqueue: (mutations: readonly Mutation[]) =>
       runWrite(async current => {
-        const outbox = [...current.outbox, ...mutations];
+        const queuedIds = new Set(current.outbox.map(({ id }) => id));
+        const outbox = [
+          ...current.outbox,
+          ...mutations.filter(({ id }) => !queuedIds.has(id)),
+        ];
         await writeEntries(storage, { [KEYS.outbox]: outbox });
         publish({ outbox });
       }),
@@ -110,7 +112,9 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
           !isRedundant(page, results, current)
         ) {
           const changes = await writePage(storage, current, page, results);
-          const revisionStep = page.changes.messages.length > 0 ? 1 : 0;
+          const { messages, deletedDecisionIds } = page.changes;
+          const revisionStep =
+            messages.length + deletedDecisionIds.length > 0 ? 1 : 0;
           publish({
             ...changes,
             conversationRevision: current.conversationRevision + revisionStep,
@@ -127,7 +131,7 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
         publish({ rejections });
       }),
 
-    dismissWriteFailure: () => publish({ hasWriteFailed: false }),
+    dismissWriteFailure: () => publish({ writeFailureCount: 0 }),
 
     /** Sets or, with undefined, removes a value. Memory changes at once, so typing never lags. */
     setValue<Value>(
@@ -166,18 +170,22 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
     },
 
     /** Drops the records so that the next pull starts from 0. The outbox and drafts stay. */
-    dropRecords: () => runWrite(() => dropRecordsAnd(() => false)),
+    dropRecords: () => runWrite(async () => publish(await removeRecords())),
 
     /** Removes everything of the current user. */
     clear: () =>
       runWrite(async () => {
-        const isKept = (key: string) =>
-          key === KEYS.version || key.startsWith(PREFIXES.deviceValue);
-        await dropRecordsAnd(key => !isKept(key));
-        const values = new Map(
-          [...state.get().values].filter(([key]) => isKept(key)),
+        // The values go first: without them, an interrupted sign-out restarts as signed out.
+        const localKeys = (await storage.getAllKeys()).filter(
+          key =>
+            !isDeviceKey(key) && !isRecordKey(key) && key !== KEYS.position,
         );
-        publish({ outbox: [], rejections: [], values });
+        await removeEntries(storage, localKeys);
+        const changes = await removeRecords();
+        const values = new Map(
+          [...state.get().values].filter(([key]) => isDeviceKey(key)),
+        );
+        publish({ ...changes, outbox: [], rejections: [], values });
       }),
   };
 }

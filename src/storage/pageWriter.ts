@@ -1,4 +1,4 @@
-import { type Rejection, needsExplanation } from '../domain/rejection';
+import { createRejection, needsExplanation } from '../domain/rejection';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import type { Message, MutationResult, SyncPage } from '../types/records';
 import {
@@ -6,6 +6,7 @@ import {
   PREFIXES,
   type StoredData,
   readEntries,
+  removeEntries,
   writeEntries,
 } from './storageFormat';
 
@@ -21,23 +22,23 @@ export async function writePage(
 ): Promise<Omit<StoredData, 'values'>> {
   const user = changes.user ?? data.serverRecords.user;
   const decisions = new Map(data.serverRecords.decisions);
+  const deletedIds = new Set(changes.deletedDecisionIds);
   const entries: Record<string, unknown> = await mergeConversations(
     storage,
-    changes.messages,
+    changes.messages.filter(({ decisionId }) => !deletedIds.has(decisionId)),
   );
   for (const decision of changes.decisions) {
     decisions.set(decision.id, decision);
     entries[PREFIXES.decision + decision.id] = decision;
   }
-  if (changes.deletedDecisionIds.length > 0) {
-    changes.deletedDecisionIds.forEach(id => decisions.delete(id));
-    await storage.removeMany(
-      changes.deletedDecisionIds.flatMap(id => [
-        PREFIXES.decision + id,
-        PREFIXES.conversation + id,
-      ]),
-    );
-  }
+  deletedIds.forEach(id => decisions.delete(id));
+  await removeEntries(
+    storage,
+    changes.deletedDecisionIds.flatMap(id => [
+      PREFIXES.decision + id,
+      PREFIXES.conversation + id,
+    ]),
+  );
 
   const { outbox, rejections } = acknowledgeMutations(data, results);
   const position = { cursor, epoch, isComplete: !hasMore };
@@ -56,13 +57,17 @@ function acknowledgeMutations(
   results: readonly MutationResult[],
 ) {
   const codes = new Map(results.map(result => [result.id, result.code]));
-  const rejections = data.outbox.flatMap((mutation): Rejection[] => {
+  const rejections = data.outbox.flatMap(mutation => {
     const code = codes.get(mutation.id);
-    return code ? [{ mutation, code }] : [];
+    return code ? [createRejection(mutation, code, data.serverRecords)] : [];
   });
   return {
     outbox: data.outbox.filter(mutation => !codes.has(mutation.id)),
-    rejections: [...data.rejections, ...rejections.filter(needsExplanation)],
+    rejections: [
+      // A mutation with a derived id can be enqueued, and rejected, more than once.
+      ...data.rejections.filter(({ mutation }) => !codes.has(mutation.id)),
+      ...rejections.filter(needsExplanation),
+    ],
   };
 }
 
@@ -71,9 +76,6 @@ async function mergeConversations(
   storage: KeyValueStorage,
   messages: readonly Message[],
 ): Promise<Record<string, Message[]>> {
-  if (messages.length === 0) {
-    return {};
-  }
   const getKey = (message: Message) =>
     PREFIXES.conversation + message.decisionId;
   const conversations = await readEntries<Message[]>(storage, [

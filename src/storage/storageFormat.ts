@@ -6,6 +6,9 @@ import type { Decision, Mutation } from '../types/records';
 /** Increment it with a migration in `loadStoredData` whenever a stored shape changes. */
 const STORAGE_VERSION = 1;
 
+/** Android 11 and earlier allow 999 SQL variables in a statement, and each key is one. */
+const MAX_KEYS_PER_CALL = 500;
+
 export const KEYS = {
   version: 'version',
   user: 'user',
@@ -26,7 +29,7 @@ export const PREFIXES = {
 export type SyncPosition = {
   cursor: number;
   epoch: string | null;
-  /** False until a pull has reached its last page. */
+  /** False before the first pull, and between the pages of any pull. */
   isComplete: boolean;
 };
 
@@ -45,12 +48,23 @@ export type StoredData = {
   values: ReadonlyMap<string, unknown>;
 };
 
+function splitKeys(keys: string[]): string[][] {
+  const chunks: string[][] = [];
+  for (let index = 0; index < keys.length; index += MAX_KEYS_PER_CALL) {
+    chunks.push(keys.slice(index, index + MAX_KEYS_PER_CALL));
+  }
+  return chunks;
+}
+
 export async function readEntries<Value>(
   storage: KeyValueStorage,
   keys: string[],
 ): Promise<Map<string, Value>> {
+  const chunks = await Promise.all(
+    splitKeys(keys).map(chunk => storage.getMany(chunk)),
+  );
   const entries = new Map<string, Value>();
-  for (const [key, json] of Object.entries(await storage.getMany(keys))) {
+  for (const [key, json] of chunks.flatMap(chunk => Object.entries(chunk))) {
     if (json !== null) {
       entries.set(key, JSON.parse(json));
     }
@@ -58,6 +72,7 @@ export async function readEntries<Value>(
   return entries;
 }
 
+/** Writes all of `entries` or none. */
 export function writeEntries(
   storage: KeyValueStorage,
   entries: Record<string, unknown>,
@@ -67,6 +82,29 @@ export function writeEntries(
     JSON.stringify(value),
   ]);
   return storage.setMany(Object.fromEntries(serialized));
+}
+
+/** Removes `keys` in order. An interruption can leave the later ones. */
+export async function removeEntries(
+  storage: KeyValueStorage,
+  keys: string[],
+): Promise<void> {
+  for (const chunk of splitKeys(keys)) {
+    await storage.removeMany(chunk);
+  }
+}
+
+export function isRecordKey(key: string): boolean {
+  return (
+    key === KEYS.user ||
+    key.startsWith(PREFIXES.decision) ||
+    key.startsWith(PREFIXES.conversation)
+  );
+}
+
+/** True for the keys that outlive a sign-out. */
+export function isDeviceKey(key: string): boolean {
+  return key === KEYS.version || key.startsWith(PREFIXES.deviceValue);
 }
 
 /** Reads everything except conversations, which screens load on demand. */

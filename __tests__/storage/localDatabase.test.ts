@@ -1,0 +1,328 @@
+import { openLocalDatabase } from '../../src/storage/localDatabase';
+import { buildDeviceKey, buildUserKey } from '../../src/storage/valueKeys';
+import { createMutation } from '../../src/sync/createMutation';
+import {
+  buildDraft,
+  buildLockedDecision,
+  buildMessage,
+  buildUser,
+} from '../../test/builders';
+import { createMemoryStorage } from '../../test/createMemoryStorage';
+
+const DRAFT_KEY = buildUserKey('draft');
+const STORAGE_ERROR = new Error('disk full');
+
+function buildPage(cursor, changes = {}) {
+  return {
+    cursor,
+    hasMore: false,
+    epoch: 'epoch',
+    changes: {
+      user: null,
+      decisions: [],
+      messages: [],
+      deletedDecisionIds: [],
+      ...changes,
+    },
+  };
+}
+
+/** Opens a database that has pulled `changes` up to cursor 1. */
+async function openDatabase(changes = {}) {
+  const storage = createMemoryStorage();
+  const database = await openLocalDatabase(storage);
+  await database.storePage(buildPage(1, changes), [], 0);
+  const readAfterRestart = async () => (await openLocalDatabase(storage)).get();
+  return { storage, database, readAfterRestart };
+}
+
+function buildCreateTask(decision, title = 'Call Sam') {
+  return createMutation({
+    type: 'createTask',
+    decisionId: decision.id,
+    taskId: title,
+    title,
+  });
+}
+
+describe('outbox', () => {
+  test('shows an enqueued mutation on top of the records after a restart', async () => {
+    const decision = buildLockedDecision();
+    const { database, readAfterRestart } = await openDatabase({
+      decisions: [decision],
+    });
+
+    await database.enqueue([buildCreateTask(decision)]);
+
+    const { records, serverRecords } = await readAfterRestart();
+    expect(records.decisions.get(decision.id).tasks).toHaveLength(1);
+    expect(serverRecords.decisions.get(decision.id).tasks).toEqual([]);
+  });
+
+  test('stores concurrent mutations in call order', async () => {
+    const { database, readAfterRestart } = await openDatabase();
+    const expected = ['a', 'b', 'c'].map(title =>
+      buildCreateTask(buildDraft(), title),
+    );
+
+    await Promise.all(expected.map(mutation => database.enqueue([mutation])));
+
+    expect((await readAfterRestart()).outbox).toEqual(expected);
+  });
+
+  test('holds a repeated mutation id once', async () => {
+    const { database } = await openDatabase();
+    const mutation = buildCreateTask(buildDraft());
+
+    await database.enqueue([mutation]);
+    await database.enqueue([mutation]);
+
+    expect(database.get().outbox).toEqual([mutation]);
+  });
+
+  test('reports a mutation that could not be stored instead of showing it', async () => {
+    const { storage, database } = await openDatabase();
+    jest.spyOn(storage, 'setMany').mockRejectedValueOnce(STORAGE_ERROR);
+
+    await expect(
+      database.enqueue([buildCreateTask(buildDraft())]),
+    ).rejects.toBe(STORAGE_ERROR);
+
+    expect(database.get()).toMatchObject({ outbox: [], writeFailureCount: 1 });
+  });
+
+  test('keeps a rejected mutation across a restart', async () => {
+    const { database, readAfterRestart } = await openDatabase();
+    const mutation = buildCreateTask(buildDraft());
+    const code = 'invalid_status';
+    await database.enqueue([mutation]);
+
+    await database.storePage(buildPage(1), [{ id: mutation.id, code }], 0);
+
+    expect(await readAfterRestart()).toMatchObject({
+      outbox: [],
+      rejections: [{ mutation, code }],
+    });
+  });
+});
+
+describe.each(['getMany', 'removeMany', 'setMany'])(
+  'when %s fails while a page is stored',
+  method => {
+    async function storePageWithFailure() {
+      const [decision, draft] = [buildLockedDecision(), buildDraft()];
+      const context = await openDatabase({ decisions: [decision, draft] });
+      const mutation = buildCreateTask(decision);
+      await context.database.enqueue([mutation]);
+      const page = buildPage(2, {
+        decisions: [{ ...decision, title: 'Renamed' }],
+        messages: [buildMessage({ decisionId: decision.id })],
+        deletedDecisionIds: [draft.id],
+      });
+      const results = [{ id: mutation.id, code: null }];
+      jest.spyOn(context.storage, method).mockRejectedValueOnce(STORAGE_ERROR);
+      await expect(context.database.storePage(page, results, 0)).rejects.toBe(
+        STORAGE_ERROR,
+      );
+      return { ...context, mutation, page, results };
+    }
+
+    test('keeps the cursor and the outbox', async () => {
+      const { database, readAfterRestart, mutation } =
+        await storePageWithFailure();
+
+      const expected = { outbox: [mutation], position: { cursor: 1 } };
+      expect(database.get()).toMatchObject(expected);
+      expect(await readAfterRestart()).toMatchObject(expected);
+    });
+
+    test('stores the same page after a restart', async () => {
+      const { storage, readAfterRestart, page, results } =
+        await storePageWithFailure();
+
+      await (await openLocalDatabase(storage)).storePage(page, results, 0);
+
+      const { records, outbox } = await readAfterRestart();
+      expect([...records.decisions.values()]).toEqual(page.changes.decisions);
+      expect(outbox).toEqual([]);
+    });
+  },
+);
+
+describe('pages', () => {
+  test('ignores a page that was requested before the data was cleared', async () => {
+    const { database, readAfterRestart } = await openDatabase();
+    const { generation } = database.get();
+    await database.clear();
+
+    const page = buildPage(2, { decisions: [buildDraft()] });
+    await database.storePage(page, [], generation);
+
+    expect((await readAfterRestart()).records.decisions.size).toBe(0);
+  });
+
+  test('writes nothing for a page without changes', async () => {
+    const { storage, database } = await openDatabase();
+    const setMany = jest.spyOn(storage, 'setMany');
+
+    await database.storePage(buildPage(1), [], 0);
+
+    expect(setMany).not.toHaveBeenCalled();
+  });
+});
+
+describe('conversations', () => {
+  const draft = buildDraft();
+  const [first, second] = [0, 1].map(position =>
+    buildMessage({ decisionId: draft.id, position }),
+  );
+
+  test('reads no conversation at start-up', async () => {
+    const { storage, readAfterRestart } = await openDatabase({
+      decisions: [draft],
+      messages: [first],
+    });
+    const getMany = jest.spyOn(storage, 'getMany');
+
+    await readAfterRestart();
+
+    const keys = getMany.mock.calls.flat(2);
+    expect(keys.filter(key => key.includes(draft.id))).toEqual([
+      `decision/${draft.id}`,
+    ]);
+  });
+
+  test('stores each message once and in order before its decision arrives', async () => {
+    const { database } = await openDatabase({ messages: [second] });
+
+    await database.storePage(
+      buildPage(2, { messages: [second, first] }),
+      [],
+      0,
+    );
+
+    const conversations = await database.loadConversations([draft.id]);
+    expect(conversations.get(draft.id)).toEqual([first, second]);
+  });
+
+  test.each([
+    ['an earlier page', []],
+    ['the same page', [second]],
+  ])('keeps no message from %s of a deleted decision', async (_, messages) => {
+    const { storage, database } = await openDatabase({ messages: [first] });
+
+    const page = buildPage(2, { messages, deletedDecisionIds: [draft.id] });
+    await database.storePage(page, [], 0);
+
+    expect((await storage.getAllKeys()).join()).not.toContain(draft.id);
+  });
+});
+
+describe('values', () => {
+  test('stores the latest of several quick changes', async () => {
+    const { database, readAfterRestart } = await openDatabase();
+
+    await Promise.all(
+      ['R', undefined, 'Raise'].map(text => database.setValue(DRAFT_KEY, text)),
+    );
+
+    expect((await readAfterRestart()).values.get(DRAFT_KEY)).toBe('Raise');
+  });
+
+  test('keeps a value in memory when its write fails', async () => {
+    const { storage, database } = await openDatabase();
+    jest.spyOn(storage, 'setMany').mockRejectedValueOnce(STORAGE_ERROR);
+
+    await expect(database.setValue(DRAFT_KEY, 'Raise')).rejects.toThrow();
+
+    expect(database.get().values.get(DRAFT_KEY)).toBe('Raise');
+  });
+});
+
+describe('removal', () => {
+  async function openPopulatedDatabase(decisionCount = 1) {
+    const decisions = Array.from({ length: decisionCount }, () => buildDraft());
+    const context = await openDatabase({
+      user: buildUser(),
+      decisions,
+      messages: decisions.map(({ id }) => buildMessage({ decisionId: id })),
+    });
+    await context.database.enqueue([buildCreateTask(decisions[0])]);
+    await context.database.setValue(DRAFT_KEY, 'Raise');
+    await context.database.setValue(buildDeviceKey('appearance'), 'dark');
+    return context;
+  }
+
+  function failSecondRemoval(storage) {
+    const { removeMany } = storage;
+    jest
+      .spyOn(storage, 'removeMany')
+      .mockImplementationOnce(removeMany)
+      .mockRejectedValueOnce(STORAGE_ERROR);
+  }
+
+  test('dropRecords keeps the outbox and the values', async () => {
+    const { storage, database } = await openPopulatedDatabase();
+
+    await database.dropRecords();
+
+    expect((await storage.getAllKeys()).sort()).toEqual([
+      'device/appearance',
+      'outbox',
+      'rejections',
+      'value/draft',
+      'version',
+    ]);
+  });
+
+  test('an interrupted dropRecords keeps the old epoch', async () => {
+    const { storage, database, readAfterRestart } = await openPopulatedDatabase(
+      300,
+    );
+    failSecondRemoval(storage);
+
+    await expect(database.dropRecords()).rejects.toThrow();
+
+    expect((await readAfterRestart()).position.epoch).toBe('epoch');
+  });
+
+  test('clear keeps only the device values', async () => {
+    const { storage, database } = await openPopulatedDatabase();
+
+    await database.clear();
+
+    expect(await storage.getAllKeys()).toEqual([
+      'version',
+      'device/appearance',
+    ]);
+    expect([...database.get().values.keys()]).toEqual(['device/appearance']);
+  });
+
+  test("an interrupted clear has removed the user's values", async () => {
+    const { storage, database, readAfterRestart } =
+      await openPopulatedDatabase();
+    failSecondRemoval(storage);
+
+    await expect(database.clear()).rejects.toThrow();
+
+    expect((await readAfterRestart()).values.has(DRAFT_KEY)).toBe(false);
+  });
+
+  test("stays within Android's 999 SQL variables with 1,000 decisions", async () => {
+    const { storage, database, readAfterRestart } = await openPopulatedDatabase(
+      1000,
+    );
+    const spies = ['getMany', 'removeMany'].map(method =>
+      jest.spyOn(storage, method),
+    );
+
+    const { records } = await readAfterRestart();
+    await database.clear();
+
+    const keyCounts = spies.flatMap(spy =>
+      spy.mock.calls.map(([keys]) => keys.length),
+    );
+    expect(records.decisions.size).toBe(1000);
+    expect(Math.max(...keyCounts)).toBeLessThanOrEqual(999);
+  });
+});
