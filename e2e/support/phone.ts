@@ -80,13 +80,24 @@ export function createPhone(page: Page) {
 
 export type Phone = ReturnType<typeof createPhone>;
 
-/** `phone` is a fresh install. An uncaught exception in the app fails the test. */
-export const test = baseTest.extend<{ phone: Phone }>({
-  phone: async ({ page }, provide) => {
-    const errors: string[] = [];
-    page.on('pageerror', error => errors.push(error.stack ?? error.message));
-    await provide(createPhone(page));
-    expect(errors).toEqual([]);
+/** An uncaught exception in the app fails the test. */
+async function providePhone(
+  page: Page,
+  provide: (phone: Phone) => Promise<void>,
+) {
+  const errors: string[] = [];
+  page.on('pageerror', error => errors.push(error.stack ?? error.message));
+  await provide(createPhone(page));
+  expect(errors).toEqual([]);
+}
+
+/** `phone` and `secondPhone` are fresh installs on separate devices. */
+export const test = baseTest.extend<{ phone: Phone; secondPhone: Phone }>({
+  phone: ({ page }, provide) => providePhone(page, provide),
+  secondPhone: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await providePhone(await context.newPage(), provide);
+    await context.close();
   },
 });
 

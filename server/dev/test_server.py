@@ -10,9 +10,13 @@ from dev.integrations import create_fake_integrations
 from dev.settings import build_development_settings
 
 
+def get_test_database_url(suffix: str = "") -> str:
+    return build_sibling_url(f"firmday_test_api_{os.environ['API_PORT']}{suffix}")
+
+
 def serve_test_app() -> None:
     port = int(os.environ["API_PORT"])
-    database_url = build_sibling_url(f"firmday_test_api_{port}")
+    database_url = get_test_database_url()
     drop_database(database_url)
     prepare_database(database_url)
     settings = build_development_settings(database_url)
