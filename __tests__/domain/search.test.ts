@@ -1,4 +1,4 @@
-import { searchDecisions } from '../../src/domain/search';
+import { findExcerpt, searchDecisions } from '../../src/domain/search';
 import { buildClosedDecision } from '../../test/builders';
 import { buildReopen } from '../../test/historyBuilders';
 
@@ -46,4 +46,19 @@ test.each([
   ['outcome note', {}, { note: 'zebra' }],
 ])('searches the %s', (_name, fields, outcomeFields) => {
   expect(isFound('zebra', fields, outcomeFields)).toBe(true);
+});
+
+describe('findExcerpt', () => {
+  const decision = buildClosedDecision(
+    { title: 'Drop the free plan' },
+    { note: 'It went well, and only Zoë complained.' },
+  );
+
+  test('starts two words before a match outside the title', () => {
+    expect(findExcerpt(decision, 'plan zoe')).toBe('…and only Zoë complained.');
+  });
+
+  test('is null when the title has every word', () => {
+    expect(findExcerpt(decision, 'plan')).toBeNull();
+  });
 });

@@ -1,5 +1,6 @@
 import type { Decision } from '../types/records';
 
+const EXCERPT_LEAD_WORD_COUNT = 2;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 // Letters that Unicode does not decompose, and the punctuation that phone keyboards substitute.
@@ -29,10 +30,31 @@ export function searchDecisions(
   decisions: readonly Decision[],
   query: string,
 ): Decision[] {
-  const terms = foldText(query).match(/\S+/g) ?? [];
+  const terms = listTerms(query);
   return decisions.filter(decision =>
     terms.every(term => getFoldedText(decision).includes(term)),
   );
+}
+
+/** Returns the text around the first word of `query` that the title lacks, or null without one. */
+export function findExcerpt(decision: Decision, query: string): string | null {
+  const term = listTerms(query).find(
+    candidate => !foldText(decision.title).includes(candidate),
+  );
+  if (!term) {
+    return null;
+  }
+  const isMatch = (text: string) => foldText(text).includes(term);
+  const words = listSearchedFields(decision).find(isMatch)?.split(/\s+/) ?? [];
+  const startIndex = Math.max(
+    0,
+    words.findIndex(isMatch) - EXCERPT_LEAD_WORD_COUNT,
+  );
+  return (startIndex > 0 ? '…' : '') + words.slice(startIndex).join(' ');
+}
+
+function listTerms(query: string): string[] {
+  return foldText(query).match(/\S+/g) ?? [];
 }
 
 /** Upper case also maps ß to SS, and both lower-case sigmas to one letter. */

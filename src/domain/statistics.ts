@@ -6,6 +6,7 @@ const FORECAST_TOLERANCE_PERCENT = 5;
 
 /** The user's predicted follow-through against the actual one, over the same decisions. */
 export type Forecast = {
+  decisionCount: number;
   expectedPercent: number;
   actualPercent: number;
   accuracy: 'underestimated' | 'accurate' | 'overestimated';
@@ -107,6 +108,7 @@ function computeForecast(
   );
   const actualPercent = getFollowThroughPercent(predicted);
   return {
+    decisionCount: predicted.length,
     expectedPercent,
     actualPercent,
     accuracy: classifyAccuracy(actualPercent - expectedPercent),

@@ -12,7 +12,7 @@ import {
   buildReopenedDecision,
   getTimestampAt,
 } from '../../../test/historyBuilders';
-import { press, renderApp, typeText } from '../../../test/renderApp';
+import { press, renderApp, settle, typeText } from '../../../test/renderApp';
 import { renderDuringFirstPull } from '../../../test/renderDuringFirstPull';
 
 async function renderHistory(decisions, options) {
@@ -102,6 +102,17 @@ describe('statistics', () => {
     ).toBeOnTheScreen();
   });
 
+  test('says when the comparison covers only some decisions', async () => {
+    await renderHistory([
+      ...buildHistory(3, { fields: { confidence: 50 } }),
+      ...buildHistory(1),
+    ]);
+
+    expect(
+      screen.getByText('From the 3 decisions with a prediction'),
+    ).toBeOnTheScreen();
+  });
+
   test('does not recompute when a task of a locked decision is ticked', async () => {
     const computeStatistics = jest.spyOn(statistics, 'computeStatistics');
     const tasks = [buildTask({ title: 'Call Sam' })];
@@ -146,6 +157,24 @@ describe('list', () => {
     expect(screen.queryByText('Close the café')).toBeNull();
   });
 
+  test('shows a new close that the filter would hide', async () => {
+    const { server } = await renderHistory(buildMixedHistory());
+    await press('Reopened', 'radio');
+
+    server.data.putDecision(buildClosedDecision({ title: 'End the lease' }));
+    await settle();
+
+    expect(await screen.findByText('End the lease')).toBeOnTheScreen();
+  });
+
+  test('opens the detail of a reopened decision', async () => {
+    await renderHistory(buildMixedHistory());
+
+    await press(/Build the mobile app/);
+
+    expect(screen.getByText(/Two customers pushed back/)).toBeOnTheScreen();
+  });
+
   test('says when the filter matches nothing', async () => {
     await renderHistory(buildHistory(1));
 
@@ -172,6 +201,14 @@ describe('search', () => {
 
     expect(screen.getByText('Close the café')).toBeOnTheScreen();
     expect(screen.queryByText('Build the mobile app')).toBeNull();
+  });
+
+  test('quotes a match outside the title', async () => {
+    await renderHistory([buildClosedDecision({}, { note: 'Zoë agreed.' })]);
+
+    await search('zoe');
+
+    expect(screen.getByText('Zoë agreed.')).toBeOnTheScreen();
   });
 
   test('says when nothing matches', async () => {

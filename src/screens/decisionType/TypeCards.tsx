@@ -93,6 +93,7 @@ function CategoryLine({
   label: string;
   speed: CategorySpeed;
 }) {
+  const duration = formatDays(speed.medianDaysToLock);
   return (
     <View accessible style={styles.category}>
       <AppText variant="caption" weight="medium" color="captionText">
@@ -100,9 +101,9 @@ function CategoryLine({
       </AppText>
       <AppText variant="heading">{TOPIC_LABELS[speed.category]}</AppText>
       <AppText variant="caption" color="captionText">
-        {`Median ${formatDays(speed.medianDaysToLock)}, of ${
-          speed.decisionCount
-        }`}
+        {speed.decisionCount === 1
+          ? `${duration}, 1 decision`
+          : `Median ${duration}, of ${speed.decisionCount}`}
       </AppText>
     </View>
   );

@@ -12,7 +12,9 @@ const TITLES: Record<Forecast['accuracy'], string> = {
   overestimated: 'You expect more than you deliver',
 };
 
-export function ForecastCard({ forecast }: { forecast: Forecast }) {
+type ForecastCardProps = { forecast: Forecast; closedCount: number };
+
+export function ForecastCard({ forecast, closedCount }: ForecastCardProps) {
   const styles = useThemedStyles(createStyles);
   return (
     <Card accessible style={styles.card}>
@@ -21,6 +23,12 @@ export function ForecastCard({ forecast }: { forecast: Forecast }) {
       </AppText>
       <PercentBar label="Expected" percent={forecast.expectedPercent} />
       <PercentBar label="Actual" percent={forecast.actualPercent} />
+      {forecast.decisionCount < closedCount && (
+        <AppText
+          variant="caption"
+          color="captionText"
+        >{`From the ${forecast.decisionCount.toLocaleString()} decisions with a prediction`}</AppText>
+      )}
     </Card>
   );
 }

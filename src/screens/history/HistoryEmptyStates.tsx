@@ -59,6 +59,7 @@ export function NoSearchMatch({ filter, onClearFilter }: NoMatchProps) {
   return (
     <View>
       <EmptyState
+        icon="text-search"
         title="No matches"
         description={
           isFiltered

@@ -1,11 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useMemo, useRef } from 'react';
-import {
-  SectionList,
-  type SectionListRenderItemInfo,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { useScrollContentStyle } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { groupByMonth } from '../../domain/history';
@@ -19,12 +14,14 @@ type MonthSection = { monthStart: Date };
 
 type HistoryListProps = {
   decisions: readonly Decision[];
+  query: string;
   header: ReactElement;
   emptyState: ReactElement;
 };
 
 export function HistoryList({
   decisions,
+  query,
   header,
   emptyState,
 }: HistoryListProps) {
@@ -46,7 +43,14 @@ export function HistoryList({
     <SectionList
       ref={listRef}
       sections={sections}
-      renderItem={renderRow}
+      renderItem={({ item, index, section }) => (
+        <HistoryRow
+          decision={item}
+          query={query}
+          isFirst={index === 0}
+          isLast={index === section.data.length - 1}
+        />
+      )}
       renderSectionHeader={({ section: { monthStart } }) => (
         <View style={styles.month}>
           <SectionLabel
@@ -68,20 +72,6 @@ export function HistoryList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
-    />
-  );
-}
-
-function renderRow({
-  item,
-  index,
-  section,
-}: SectionListRenderItemInfo<Decision, MonthSection>) {
-  return (
-    <HistoryRow
-      decision={item}
-      isFirst={index === 0}
-      isLast={index === section.data.length - 1}
     />
   );
 }

@@ -4,6 +4,7 @@ import { FirstPullOfflineBanner } from '../../components/FirstPullOfflineBanner'
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollScreen } from '../../components/Screen';
+import { isClosed } from '../../domain/decision';
 import { isInHistory } from '../../domain/history';
 import { searchDecisions } from '../../domain/search';
 import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
@@ -30,7 +31,9 @@ export function HistoryScreen() {
   const decisions = useDecisions(isInHistory);
   const isLoading = useIsFirstPullPending();
   if (!isLoading && decisions.length > 0) {
-    return <PopulatedHistory decisions={decisions} />;
+    // A close resets the filter, search and scroll position, which could each hide its row.
+    const closedCount = decisions.filter(isClosed).length;
+    return <PopulatedHistory key={closedCount} decisions={decisions} />;
   }
   return (
     <ScrollScreen header={<TabHeader title="Record" />}>
@@ -89,6 +92,7 @@ function PopulatedHistory({ decisions }: { decisions: Decision[] }) {
         // Opening or closing the search returns the list to its top.
         key={String(isSearching)}
         decisions={matches}
+        query={appliedQuery}
         header={
           <>
             {!isSearching && <StatisticsCards />}

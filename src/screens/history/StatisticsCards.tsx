@@ -24,7 +24,12 @@ export function StatisticsCards() {
         <FollowThroughStatistic statistics={statistics} />
         <DaysToActStatistic statistics={statistics} />
       </CardPair>
-      {statistics.forecast && <ForecastCard forecast={statistics.forecast} />}
+      {statistics.forecast && (
+        <ForecastCard
+          forecast={statistics.forecast}
+          closedCount={closedDecisions.length}
+        />
+      )}
     </>
   );
 }
@@ -42,8 +47,8 @@ function FollowThroughStatistic({ statistics }: { statistics: Statistics }) {
     hasValue
       ? `Acted on ${actedOnCount.toLocaleString()} of ${actedOnFlags.length.toLocaleString()}`
       : 'Nothing closed yet',
-    overdueCount > 0 && `${overdueCount} overdue`,
-    reopenedCount > 0 && `${reopenedCount} reopened`,
+    overdueCount > 0 && `${overdueCount}\u00a0overdue`,
+    reopenedCount > 0 && `${reopenedCount}\u00a0reopened`,
   ];
   return (
     <Statistic
@@ -85,7 +90,12 @@ type StatisticProps = PropsWithChildren<{
 function Statistic({ label, value, caption, children }: StatisticProps) {
   return (
     <View accessible style={styles.statistic}>
-      <AppText variant="caption" weight="medium" color="captionText">
+      <AppText
+        variant="caption"
+        weight="medium"
+        color="captionText"
+        style={styles.label}
+      >
         {label}
       </AppText>
       <AppText variant="statistic" color={value ? 'text' : 'captionText'}>
@@ -101,4 +111,6 @@ function Statistic({ label, value, caption, children }: StatisticProps) {
 
 const styles = StyleSheet.create({
   statistic: { gap: 4 },
+  // Keeps the longer label on one line on a 320-point screen.
+  label: { letterSpacing: -0.2 },
 });
