@@ -14,6 +14,7 @@ test.each([
   [{ type: 'createTask' }, 'task_exists'],
   [{ type: 'deleteTask' }, 'task_not_found'],
   [{ type: 'updateTask', calendarEventId: 'event' }, 'task_not_found'],
+  [{ type: 'updateTask', scheduledAt: null }, 'task_not_found'],
   [{ type: 'updateUser', timeZone: 'Mars/Base' }, 'invalid_mutation'],
   [{ type: 'saveDecisionType' }, 'invalid_mutation'],
 ])('does not explain %j rejected with %s', (mutation, code) => {

@@ -14,6 +14,7 @@ import {
 
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 25);
+const TIME_LIMIT_MS = RUN_COUNT * 20_000;
 
 function defineStep(type: string, weight: number, fields = {}) {
   const common = { type: fc.constant(type), deviceIndex: fc.nat(1) };
@@ -136,12 +137,15 @@ async function runSteps(steps) {
 }
 
 test('two devices end equal to the server, with each mutation applied once or reported', async () => {
-  test.setTimeout(RUN_COUNT * 20_000);
+  test.setTimeout(TIME_LIMIT_MS + 60_000);
 
   await fc.assert(fc.asyncProperty(stepsArbitrary, runSteps), {
     seed: SEED,
     numRuns: RUN_COUNT,
     unbiased: true,
+    // Ends a long shrink in time to report its smallest counterexample so far.
+    interruptAfterTimeLimit: TIME_LIMIT_MS,
+    markInterruptAsFailure: true,
     includeErrorInReport: true,
   });
 });

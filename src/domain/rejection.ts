@@ -24,22 +24,28 @@ export function createRejection(
   return { mutation, code, taskTitle: task?.title };
 }
 
-/** False when the requested state already holds, or when the app made the mutation by itself. */
-export function needsExplanation({ mutation, code }: Rejection): boolean {
+/** False for a mutation that the app made by itself, which the user would not recognise. */
+export function isUserChange(mutation: Mutation): boolean {
   switch (mutation.type) {
-    case 'createTask':
-      return code !== 'task_exists';
-    case 'deleteTask':
-      return code !== 'task_not_found';
     case 'updateTask':
       return [mutation.title, mutation.done, mutation.scheduledAt].some(
-        value => value != null,
+        value => value !== undefined,
       );
     case 'updateUser':
-      return mutation.notificationsOn != null;
+      return mutation.notificationsOn !== undefined;
     case 'saveDecisionType':
       return false;
     default:
       return true;
   }
+}
+
+/** False when nothing of the user's was lost, as when the requested state already holds. */
+export function needsExplanation({ mutation, code }: Rejection): boolean {
+  const isRemoval =
+    mutation.type === 'deleteTask' ||
+    (mutation.type === 'updateTask' && mutation.scheduledAt === null);
+  const isAlreadyApplied =
+    code === 'task_exists' || (isRemoval && code === 'task_not_found');
+  return isUserChange(mutation) && !isAlreadyApplied;
 }

@@ -14,11 +14,12 @@ export function SyncToastLifecycle() {
       const current = database.get();
       if (current.writeFailureCount > previous.writeFailureCount) {
         showToast({
-          message: "Couldn't save on this phone. Its storage may be full.",
+          message:
+            "Couldn't save on this phone. Free up some space, then try again.",
         });
       } else if (current.rejections.length > previous.rejections.length) {
         showToast({
-          message: "A change you made couldn't be saved.",
+          message: "A change couldn't be saved.",
           action: {
             label: 'See why',
             onPress: () => navigation.navigate('Rejections'),

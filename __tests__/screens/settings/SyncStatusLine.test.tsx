@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { openClient } from '../../../src/auth/openClient';
+import { createMutation } from '../../../src/sync/createMutation';
 import { buildLockedDecision, buildTask } from '../../../test/builders';
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
 
@@ -39,4 +41,20 @@ test('says that sync is failing until a retry succeeds', async () => {
   await advanceTime(30_000);
 
   expect(screen.queryByText(/^Couldn't sync/)).toBeNull();
+});
+
+test('does not count a mutation that the app made by itself', async () => {
+  await renderApp({
+    async prepare({ server, services }) {
+      const { database } = await openClient(services);
+      await database.enqueue([
+        createMutation({ type: 'updateUser', timeZone: 'Asia/Tokyo' }),
+      ]);
+      server.timeOut('POST /sync');
+    },
+  });
+
+  await press('Settings');
+
+  expect(screen.getByText(/^No changes waiting to sync/)).toBeOnTheScreen();
 });

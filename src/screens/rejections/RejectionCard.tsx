@@ -45,7 +45,12 @@ export function RejectionCard({ rejection, onDismiss }: RejectionCardProps) {
     <Card style={styles.card}>
       <View style={styles.header}>
         <Badge label="Not saved" tone="warning" icon="sync-alert" />
-        <AppText variant="caption" color="captionText" style={styles.date}>
+        <AppText
+          variant="caption"
+          color="captionText"
+          maxFontSizeMultiplier={1.4}
+          style={styles.date}
+        >
           {formatDate(date, 'short')}, {formatDate(date, 'time')}
         </AppText>
         <IconButton

@@ -1,7 +1,9 @@
 import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useClient } from '../../context/ClientContext';
 import { useServices } from '../../context/ServicesContext';
+import { isUserChange } from '../../domain/rejection';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocalState } from '../../hooks/useLocalState';
 import { useSessionStatus } from '../../hooks/useSessionStatus';
@@ -27,11 +29,13 @@ function useSyncProblem(): string | null {
 export function SyncStatusLine() {
   const { appVersion } = useServices().device.getInfo();
   const problem = useSyncProblem();
-  const pendingCount = useLocalState(state => state.outbox.length);
+  const pendingCount = useLocalState(
+    state => state.outbox.filter(isUserChange).length,
+  );
   const changes =
     pendingCount > 0 ? formatCount(pendingCount, 'change') : 'No changes';
   return (
-    <>
+    <View style={styles.lines}>
       {problem && (
         <AppText
           variant="caption"
@@ -45,6 +49,10 @@ export function SyncStatusLine() {
       <AppText variant="caption" color="captionText" align="center">
         {changes} waiting to sync · Firmday {appVersion}
       </AppText>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  lines: { gap: 4 },
+});
