@@ -35,7 +35,7 @@ export function DeleteDraftSheet({
       isOpen={decisionId !== null}
       onClose={onClose}
       title="Delete this draft?"
-      description="Its conversation is deleted for good. A free decision that it used is not returned."
+      description="Everything you wrote in it is deleted for good. If it used a free decision, that isn't returned."
       confirmLabel="Delete draft"
       isDestructive
       onConfirm={() => decisionId && deleteDraft(decisionId)}

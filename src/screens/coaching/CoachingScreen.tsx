@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Banner } from '../../components/Banner';
 import { Screen, useBottomInset } from '../../components/Screen';
 import {
+  type ConversationItem,
   countRemainingMessages,
   listConversationItems,
 } from '../../domain/conversation';
@@ -13,6 +14,7 @@ import { useDecision } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/types';
 import { CONTENT_COLUMN, LAYOUT } from '../../theme/layout';
 import type { Decision } from '../../types/records';
+import { formatCount } from '../../utils/formatting';
 import { CoachingHeader } from './CoachingHeader';
 import { StarterPrompt } from './StarterPrompt';
 import { SummaryCard } from './SummaryCard';
@@ -21,6 +23,8 @@ import { SessionFooter } from './composer/SessionFooter';
 import { ConversationPlaceholder } from './thread/ConversationPlaceholder';
 import { Thread } from './thread/Thread';
 import { useSessionMessages } from './useSessionMessages';
+
+const MAX_SHOWN_REMAINING_COUNT = 10;
 
 export function CoachingScreen({ route }: ScreenProps<'Coaching'>) {
   const { decisionId } = route.params;
@@ -43,6 +47,9 @@ function CoachingSession({ decisionId }: { decisionId: string }) {
     : getEndReason(decision, remainingCount);
 
   function renderConversation() {
+    if (isDeleted) {
+      return <View style={styles.body} />;
+    }
     if (items.length > 0 && !conversation.isError) {
       return <Thread items={items} isAwaitingReply={isAwaitingReply} />;
     }
@@ -89,7 +96,7 @@ function CoachingSession({ decisionId }: { decisionId: string }) {
         <SessionFooter
           decisionId={decisionId}
           storedIds={storedIds}
-          remainingCount={remainingCount}
+          hint={getHint(items, remainingCount)}
           endReason={endReason}
           fieldRef={fieldRef}
         />
@@ -118,7 +125,20 @@ function getEndReason(
   return remainingCount === 0 ? 'full' : null;
 }
 
+function getHint(
+  items: ConversationItem[],
+  remainingCount: number,
+): string | null {
+  if (items[items.length - 1]?.type === 'reopen') {
+    return 'Talk through what changed, or lock it again.';
+  }
+  return remainingCount <= MAX_SHOWN_REMAINING_COUNT
+    ? `${formatCount(remainingCount, 'message')} left in this session`
+    : null;
+}
+
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  notices: { ...CONTENT_COLUMN, gap: 8 },
+  // Shrinks long before the footer does, which keeps the field and its button in view.
+  notices: { ...CONTENT_COLUMN, flexShrink: 1000, gap: 8, overflow: 'hidden' },
 });

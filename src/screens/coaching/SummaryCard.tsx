@@ -15,7 +15,9 @@ import { LAYOUT } from '../../theme/layout';
 import type { Summary } from '../../types/records';
 import { formatCount } from '../../utils/formatting';
 
-const MAX_HEIGHT_RATIO = 0.22;
+const MAX_HEIGHT_RATIO = 0.3;
+/** Below this height, at the default text size, an open card would crowd out the thread. */
+const MIN_TALL_WINDOW_HEIGHT = 640;
 const LABEL_WIDTH = 64;
 
 type SummaryCardProps = { summary: Summary; isReady: boolean };
@@ -25,7 +27,9 @@ export function SummaryCard({ summary, isReady }: SummaryCardProps) {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [isOpenedByUser, setIsOpenedByUser] = useState<boolean | null>(null);
-  const isExpanded = (isOpenedByUser ?? isReady) && !isKeyboardVisible;
+  const isWindowTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isExpanded =
+    (isOpenedByUser ?? (isReady && isWindowTall)) && !isKeyboardVisible;
   const { options, criteria, preferredOption, contingencyPlan } = summary;
   const rows = [
     { label: 'Options', value: options.join(' · ') },
@@ -33,7 +37,7 @@ export function SummaryCard({ summary, isReady }: SummaryCardProps) {
     { label: 'Leaning', value: preferredOption, isEmphasized: true },
     { label: 'If it gets hard', value: contingencyPlan },
   ].filter(row => row.value);
-  if (rows.length === 0) {
+  if (rows.length === 0 || (isKeyboardVisible && !isWindowTall)) {
     return null;
   }
 
@@ -99,7 +103,7 @@ export function SummaryCard({ summary, isReady }: SummaryCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
+  card: { flexShrink: 1, padding: 0, overflow: 'hidden' },
   header: {
     minHeight: LAYOUT.minTargetSize,
     flexDirection: 'row',

@@ -60,17 +60,14 @@ export function completeAttempt(
   }
 }
 
-/** The microphone needs an empty field, so an attempt that is still in the draft was answered. */
 export function appendTranscript(
   database: LocalDatabase,
   decisionId: string,
   transcript: string,
 ): Promise<void> {
-  const { text, attempt } = getDraft(database, decisionId);
-  const typedText = attempt ? removeAttemptText(text, attempt) : text;
+  const { text } = getDraft(database, decisionId);
   return updateDraft(database, decisionId, {
-    text: `${typedText} ${transcript}`.trimStart(),
+    text: text ? `${text}\n\n${transcript}` : transcript,
     viaVoice: true,
-    attempt: undefined,
   });
 }

@@ -5,16 +5,14 @@ import {
   useMutationState,
   useQueryClient,
 } from '@tanstack/react-query';
-import { v4 as createUuid } from 'uuid';
 import { hasErrorCode } from '../../api/ApiError';
 import { useClient } from '../../context/ClientContext';
-import { normalizeText } from '../../domain/text';
+import type { SendAttempt } from '../../domain/sendAttempt';
 import { useRequestSync } from '../../hooks/useRequestSync';
 import type { Message } from '../../types/records';
-import { completeAttempt, getDraft, updateDraft } from './draftStorage';
+import { completeAttempt, updateDraft } from './draftStorage';
 
-type MessageContent = { text: string; viaVoice: boolean };
-type OutgoingMessage = MessageContent & { id: string };
+type OutgoingMessage = SendAttempt & { viaVoice: boolean };
 export type SendState = MutationState<Message, Error, OutgoingMessage>;
 
 function getMutationKey(decisionId: string): string[] {
@@ -28,10 +26,10 @@ export function useSendStates(decisionId: string): SendState[] {
   });
 }
 
-/** Returns a function that sends a text from the composer. Unchanged text keeps its message id. */
+/** Returns a function that sends a message, unless another is being sent. */
 export function useSendMessage(
   decisionId: string,
-): (content: MessageContent) => void {
+): (message: OutgoingMessage) => void {
   const { api, database, syncClient } = useClient();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
@@ -68,13 +66,9 @@ export function useSendMessage(
     }
   }
 
-  return content => {
-    if (queryClient.isMutating({ mutationKey })) {
-      return;
+  return message => {
+    if (!queryClient.isMutating({ mutationKey })) {
+      mutate(message, { onError: handleError });
     }
-    const text = normalizeText(content.text);
-    const { attempt } = getDraft(database, decisionId);
-    const id = attempt?.text === text ? attempt.id : createUuid();
-    mutate({ ...content, id, text }, { onError: handleError });
   };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { useClient } from '../../../context/ClientContext';
 import { useThemedStyles } from '../../../context/ThemeContext';
+import { createAttempt } from '../../../domain/sendAttempt';
 import { getTextError } from '../../../domain/text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Colors } from '../../../theme/colors';
@@ -38,8 +39,12 @@ export function Composer({ decisionId, draft, fieldRef }: ComposerProps) {
   const { text, isTranscript } = draft;
   const canSend =
     isOnline && !draft.isSending && !getTextError('message', text);
-  const sendDraft = () => sendMessage({ text, viaVoice: isTranscript });
-  const failureBanner = draft.hasFailed && (
+  const sendDraft = () =>
+    sendMessage({
+      ...createAttempt(text, draft.failedAttempt),
+      viaVoice: isTranscript,
+    });
+  const failureBanner = draft.failedAttempt && (
     <SendFailureBanner
       error={draft.error}
       onRetry={canSend ? sendDraft : undefined}

@@ -4,18 +4,15 @@ import { hasErrorCode } from '../../../api/ApiError';
 import { useBottomInset } from '../../../components/Screen';
 import { normalizeText } from '../../../domain/text';
 import { CONTENT_COLUMN } from '../../../theme/layout';
-import { formatCount } from '../../../utils/formatting';
 import { Composer } from './Composer';
 import { Hint } from './Hint';
 import { SessionEnd, type SessionEndReason } from './SessionEnd';
 import { useComposerDraft } from './useComposerDraft';
 
-const MAX_SHOWN_REMAINING_COUNT = 10;
-
 type SessionFooterProps = {
   decisionId: string;
   storedIds: ReadonlySet<string>;
-  remainingCount: number;
+  hint: string | null;
   endReason: SessionEndReason | null;
   fieldRef: Ref<TextInput>;
 };
@@ -24,7 +21,7 @@ type SessionFooterProps = {
 export function SessionFooter({
   decisionId,
   storedIds,
-  remainingCount,
+  hint,
   endReason,
   fieldRef,
 }: SessionFooterProps) {
@@ -43,14 +40,7 @@ export function SessionFooter({
         />
       ) : (
         <>
-          {remainingCount <= MAX_SHOWN_REMAINING_COUNT && (
-            <Hint
-              text={`${formatCount(
-                remainingCount,
-                'message',
-              )} left in this session`}
-            />
-          )}
+          {hint ? <Hint text={hint} /> : null}
           <Composer decisionId={decisionId} draft={draft} fieldRef={fieldRef} />
         </>
       )}

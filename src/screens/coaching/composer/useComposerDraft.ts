@@ -37,7 +37,7 @@ export function useComposerDraft(
     text: isInThread ? removeAttemptText(text, attempt) : text,
     isTranscript: viaVoice && !isInThread,
     isSending: lastSend?.status === 'pending',
-    hasFailed: Boolean(attempt && !isInThread),
+    failedAttempt: isInThread ? undefined : attempt,
     /** Null when the failure was in an earlier process. */
     error: send?.error ?? null,
     setText(nextText: string) {

@@ -2,14 +2,16 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Skeleton } from '../../../components/Skeleton';
+import { useLocalState } from '../../../hooks/useLocalState';
 import { CONTENT_COLUMN } from '../../../theme/layout';
 
-/** Stands in for messages that are being read from storage or pulled, or could not be read. */
+/** The loading, error and empty states of a conversation. */
 export function ConversationPlaceholder({
   conversation,
 }: {
   conversation: UseQueryResult;
 }) {
+  const isPullComplete = useLocalState(state => state.position.isComplete);
   if (conversation.isError) {
     return (
       <EmptyState
@@ -17,6 +19,19 @@ export function ConversationPlaceholder({
         title="Couldn't open the conversation"
         description="This phone's storage couldn't be read. Nothing is lost."
         action={{ label: 'Try again', onPress: () => conversation.refetch() }}
+      />
+    );
+  }
+  if (
+    conversation.isSuccess &&
+    !conversation.isPlaceholderData &&
+    isPullComplete
+  ) {
+    return (
+      <EmptyState
+        icon="forum-outline"
+        title="No messages here"
+        description="This decision's conversation isn't on this phone."
       />
     );
   }

@@ -3,10 +3,11 @@ import {
   type MessageType,
   defaultTheme,
 } from '@flyerhq/react-native-chat-ui';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ConversationItem } from '../../../domain/conversation';
 import { CONTENT_COLUMN } from '../../../theme/layout';
 import { ConversationRow } from './ConversationRow';
+import { TopFade } from './TopFade';
 import { TypingIndicator } from './TypingIndicator';
 import { useMessageActions } from './useMessageActions';
 
@@ -47,7 +48,7 @@ export function Thread({ items, isAwaitingReply }: ThreadProps) {
   }
 
   return (
-    <>
+    <View style={styles.thread}>
       <Chat
         user={USER}
         theme={CHAT_THEME}
@@ -58,11 +59,13 @@ export function Thread({ items, isAwaitingReply }: ThreadProps) {
         onSendPress={() => {}}
         flatListProps={{ contentContainerStyle: styles.content }}
       />
+      <TopFade />
       {actionsSheet}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  thread: { flex: 1, overflow: 'hidden' },
   content: { ...CONTENT_COLUMN, flexGrow: 1 },
 });

@@ -1,0 +1,303 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  MESSAGES_ROUTE,
+  getMessageField,
+  renderNewSession,
+  renderSession,
+  sendMessage,
+} from '../../../test/coaching';
+import { advanceTime, press, settle, typeText } from '../../../test/renderApp';
+import { COACH_QUESTION } from '../../../test/server/coachingRoutes';
+import type { FakeServer } from '../../../test/server/createFakeServer';
+import { HttpError } from '../../../test/server/routing';
+
+const TEXT = 'About $2,000 a month.';
+const BUBBLE_LABEL = `You: ${TEXT}`;
+
+const listSentIds = (server: FakeServer) =>
+  server.listRequests(MESSAGES_ROUTE).map(request => request.body.id);
+const failModel = (server: FakeServer) =>
+  server.refuse(MESSAGES_ROUTE, 502, 'model_failed');
+const failPulls = (server: FakeServer) =>
+  server.refuse('GET /sync', 503, 'unavailable');
+
+/** Stores the message, then answers as a proxy that lost the server's response. */
+const loseResponse = (server: FakeServer) =>
+  server.intercept(MESSAGES_ROUTE, respond => {
+    respond();
+    throw new HttpError(502, 'http_error');
+  });
+
+/** Holds requests before the server handles them. The returned function settles the latest. */
+function holdRequests(server: FakeServer) {
+  let request;
+  const restore = server.intercept(MESSAGES_ROUTE, respond =>
+    new Promise((resolve, reject) => (request = { resolve, reject })).then(
+      respond,
+    ),
+  );
+  async function finish(settleRequest: () => void) {
+    restore();
+    settleRequest();
+    await settle();
+  }
+  return {
+    restore,
+    answer: () => finish(request.resolve),
+    fail: () =>
+      finish(() => request.reject(new HttpError(502, 'model_failed'))),
+  };
+}
+
+describe('a send', () => {
+  test('shows the message and its reply once, and empties the field', async () => {
+    await renderSession();
+
+    await sendMessage(`  ${TEXT}\n`);
+
+    expect(screen.getAllByLabelText(BUBBLE_LABEL)).toHaveLength(1);
+    expect(screen.getAllByText(COACH_QUESTION)).toHaveLength(1);
+    expect(getMessageField()).toHaveDisplayValue('');
+  });
+
+  test('shows the message and typing dots while it is pending', async () => {
+    const { server } = await renderSession();
+    holdRequests(server);
+
+    await sendMessage(TEXT);
+
+    expect(screen.getByLabelText(BUBBLE_LABEL)).toBeOnTheScreen();
+    expect(screen.getByLabelText('The coach is thinking')).toBeOnTheScreen();
+    expect(getMessageField()).toHaveDisplayValue('');
+  });
+
+  test('makes one request for a double tap', async () => {
+    const { server } = await renderSession();
+    await typeText('Message', TEXT);
+    const button = screen.getByRole('button', { name: 'Send' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await settle();
+
+    expect(listSentIds(server)).toHaveLength(1);
+  });
+
+  test('shows the reply before a pull has stored it', async () => {
+    const { server } = await renderSession();
+    failPulls(server);
+
+    await sendMessage(TEXT);
+
+    expect(screen.getByText(COACH_QUESTION)).toBeOnTheScreen();
+    expect(getMessageField()).toHaveDisplayValue('');
+  });
+
+  test('shows a reply once when the pull precedes the response', async () => {
+    const { server } = await renderSession();
+    const release = server.delay(MESSAGES_ROUTE);
+    await sendMessage(TEXT);
+    expect(screen.queryByLabelText('The coach is thinking')).toBeNull();
+
+    release();
+    await settle();
+
+    expect(screen.getAllByText(COACH_QUESTION)).toHaveLength(1);
+  });
+
+  test('of the same text as the previous message is a new message', async () => {
+    const { server } = await renderSession();
+    failPulls(server);
+
+    await sendMessage(TEXT);
+    await sendMessage(TEXT);
+
+    expect(screen.getAllByLabelText(BUBBLE_LABEL)).toHaveLength(2);
+    expect(new Set(listSentIds(server)).size).toBe(2);
+  });
+
+  test('keeps text that was typed while it was pending', async () => {
+    const { server } = await renderSession();
+    const request = holdRequests(server);
+    await sendMessage(TEXT);
+    await typeText('Message', 'Or more.');
+
+    await request.answer();
+
+    expect(getMessageField()).toHaveDisplayValue('Or more.');
+  });
+
+  test('is still pending when the user leaves and returns', async () => {
+    const { server, openSession } = await renderSession();
+    const request = holdRequests(server);
+    await sendMessage(TEXT);
+
+    await press('Back');
+    await openSession();
+
+    expect(getMessageField()).toHaveDisplayValue('');
+    await request.answer();
+    expect(screen.getAllByLabelText(BUBBLE_LABEL)).toHaveLength(1);
+  });
+});
+
+describe('a failed send', () => {
+  test.each([
+    [502, 'model_failed', "Not sent. The coach couldn't answer."],
+    [504, 'model_timeout', 'Not sent. The coach took too long.'],
+    [
+      429,
+      'rate_limited',
+      'Not sent. Too many messages at once. Wait 12 seconds.',
+    ],
+  ])(
+    'with %s %s keeps the text and says why',
+    async (status, code, expected) => {
+      const { server } = await renderSession();
+      server.refuse(MESSAGES_ROUTE, status, code, { 'retry-after': '12' });
+
+      await sendMessage(TEXT);
+
+      expect(screen.getByText(expected)).toBeOnTheScreen();
+      expect(getMessageField()).toHaveDisplayValue(TEXT);
+      expect(screen.queryByLabelText(BUBBLE_LABEL)).toBeNull();
+    },
+  );
+
+  test('is not retried automatically, even on reconnect', async () => {
+    const { server, setOnline } = await renderSession();
+    server.timeOut(MESSAGES_ROUTE);
+    await sendMessage(TEXT);
+
+    await setOnline(false);
+    await setOnline(true);
+    await advanceTime(10_000);
+
+    expect(listSentIds(server)).toHaveLength(1);
+  });
+
+  test('repeats its id on Retry', async () => {
+    const { server } = await renderSession();
+    const restore = failModel(server);
+    await sendMessage(TEXT);
+    restore();
+
+    await press('Retry');
+
+    const [firstId, secondId] = listSentIds(server);
+    expect(secondId).toBe(firstId);
+    expect(screen.getByText(COACH_QUESTION)).toBeOnTheScreen();
+  });
+
+  test('gets a new id when its text is edited', async () => {
+    const { server } = await renderSession();
+    failModel(server);
+    await sendMessage(TEXT);
+
+    await sendMessage('About $3,000 a month.');
+
+    expect(new Set(listSentIds(server)).size).toBe(2);
+  });
+
+  test('returns to the field before the text typed meanwhile', async () => {
+    const { server } = await renderSession();
+    const request = holdRequests(server);
+    await sendMessage(TEXT);
+    await typeText('Message', 'Or more.');
+
+    await request.fail();
+
+    expect(getMessageField()).toHaveDisplayValue(`${TEXT}\n\nOr more.`);
+  });
+
+  test('is listed on Home when the user left during a first message', async () => {
+    const { server } = await renderNewSession();
+    const request = holdRequests(server);
+    await sendMessage(TEXT);
+    await press('Back');
+
+    await request.fail();
+
+    expect(
+      screen.getByRole('button', { name: /About \$2,000.*Not sent yet/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('with 402 opens the paywall and keeps the text', async () => {
+    const { server } = await renderNewSession();
+    server.data.updateUser({ decisionsStarted: 3 });
+
+    await sendMessage(TEXT);
+
+    expect(screen.getByRole('button', { name: /Subscribe/ })).toBeOnTheScreen();
+    await press('Close');
+    expect(getMessageField()).toHaveDisplayValue(TEXT);
+  });
+
+  test('with 404 says that the decision was deleted and keeps the text', async () => {
+    const { server } = await renderSession();
+    server.refuse(MESSAGES_ROUTE, 404, 'decision_not_found');
+
+    await sendMessage(TEXT);
+
+    expect(screen.getByText('This decision was deleted.')).toBeOnTheScreen();
+    expect(screen.getByText(TEXT)).toBeOnTheScreen();
+  });
+});
+
+describe('a lost response', () => {
+  test('is resolved by the next pull', async () => {
+    const { server } = await renderSession();
+    loseResponse(server);
+
+    await sendMessage(TEXT);
+
+    expect(screen.getAllByLabelText(BUBBLE_LABEL)).toHaveLength(1);
+    expect(getMessageField()).toHaveDisplayValue('');
+    expect(screen.queryByText(/Not sent/)).toBeNull();
+  });
+
+  test('uses the quota once when it is retried before a pull', async () => {
+    const { server } = await renderNewSession();
+    failPulls(server);
+    const restore = loseResponse(server);
+    await sendMessage(TEXT);
+    restore();
+
+    await press('Retry');
+
+    expect(server.data.getUser().decisionsStarted).toBe(1);
+    expect(screen.getAllByText(COACH_QUESTION)).toHaveLength(1);
+  });
+});
+
+describe('a kill during a send', () => {
+  test('keeps the text and its id for Retry', async () => {
+    const { server, restart, openSession } = await renderSession();
+    const request = holdRequests(server);
+    await sendMessage(TEXT);
+    request.restore();
+
+    await restart();
+    await openSession();
+
+    expect(getMessageField()).toHaveDisplayValue(TEXT);
+    await press('Retry');
+    const [firstId, secondId] = listSentIds(server);
+    expect(secondId).toBe(firstId);
+  });
+
+  test('empties the field if the server had stored the message', async () => {
+    const { server, restart, openSession } = await renderSession();
+    const restorePulls = failPulls(server);
+    server.delay(MESSAGES_ROUTE);
+    await sendMessage(TEXT);
+    restorePulls();
+
+    await restart();
+    await openSession();
+
+    expect(screen.getAllByLabelText(BUBBLE_LABEL)).toHaveLength(1);
+    expect(getMessageField()).toHaveDisplayValue('');
+  });
+});
