@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CONTENT_COLUMN, LAYOUT } from '../theme/layout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+const MIN_DISPLAY_TITLE_WIDTH = 375;
 
 type StackHeaderProps = PropsWithChildren<{
   title?: string;
@@ -43,11 +45,12 @@ export function TabHeader({
   children,
 }: PropsWithChildren<{ title: string }>) {
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.header}>
       <AppText
         role="heading"
-        variant="display"
+        variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
         maxFontSizeMultiplier={1}
         style={[styles.title, styles.tabTitle]}
       >

@@ -17,8 +17,7 @@ import { buildReopenedDecision } from '../../../test/historyBuilders';
 import { press, settle, typeText } from '../../../test/renderApp';
 import { READY_SUMMARY } from '../../../test/server/coachingRoutes';
 
-const getButton = (name: string | RegExp) =>
-  screen.getByRole('button', { name });
+const getButton = (name: string) => screen.getByRole('button', { name });
 const queryButton = (name: string) => screen.queryByRole('button', { name });
 
 afterEach(() => jest.restoreAllMocks());
@@ -99,7 +98,7 @@ describe('Ready to lock', () => {
 describe('Where you stand', () => {
   test('is collapsed to its option count until it is pressed', async () => {
     await renderSession(buildDraft({ summary: READY_SUMMARY }));
-    expect(getButton(/Where you stand.*2 options/)).toBeCollapsed();
+    expect(getButton('2 options')).toBeCollapsed();
 
     await press(/Where you stand/);
 

@@ -219,8 +219,8 @@ describe('a failed send', () => {
     await request.fail();
 
     expect(
-      screen.getByRole('button', { name: /About \$2,000.*Not sent yet/ }),
-    ).toBeOnTheScreen();
+      screen.getByRole('button', { name: /Not sent yet/ }),
+    ).toHaveTextContent(TEXT, { exact: false });
   });
 
   test('with 402 opens the paywall and keeps the text', async () => {

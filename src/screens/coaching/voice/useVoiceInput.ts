@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../../context/ServicesContext';
 import { createObservable } from '../../../utils/observable';
@@ -41,7 +42,7 @@ export function useVoiceInput(decisionId: string) {
   const stopRef = useRef<((reason: StopReason) => void) | null>(null);
 
   // Leaving the app or the screen ends the recording and keeps what was said.
-  useEffect(() => () => stopRef.current?.('finished'), []);
+  useFocusEffect(useCallback(() => () => stopRef.current?.('finished'), []));
   useEffect(() => {
     if (recordingStatus === 'recording') {
       const subscription = AppState.addEventListener('change', appState => {
