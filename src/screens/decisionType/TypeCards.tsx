@@ -103,7 +103,7 @@ function CategoryLine({
       <AppText variant="caption" color="captionText">
         {speed.decisionCount === 1
           ? `${duration}, 1 decision`
-          : `Median ${duration}, of ${speed.decisionCount}`}
+          : `Median ${duration}, of\u00a0${speed.decisionCount}`}
       </AppText>
     </View>
   );

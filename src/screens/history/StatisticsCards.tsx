@@ -54,7 +54,7 @@ function FollowThroughStatistic({ statistics }: { statistics: Statistics }) {
     <Statistic
       label="Follow-through"
       value={hasValue ? `${followThroughPercent}%` : null}
-      caption={captionParts.filter(Boolean).join(' · ')}
+      caption={captionParts.filter(Boolean).join('\u00a0· ')}
     >
       <FollowThroughChart flags={actedOnFlags} />
     </Statistic>
