@@ -99,7 +99,9 @@ function CategoryLine({
       <AppText variant="caption" weight="medium" color="captionText">
         {label}
       </AppText>
-      <AppText variant="heading">{TOPIC_LABELS[speed.category]}</AppText>
+      <AppText variant="heading" maxFontSizeMultiplier={1.6}>
+        {TOPIC_LABELS[speed.category]}
+      </AppText>
       <AppText variant="caption" color="captionText">
         {speed.decisionCount === 1
           ? `${duration}, 1 decision`
