@@ -10,6 +10,7 @@ export function AddEmailCard(props: AddEmailCardProps) {
     <PromptCard title="Keep your record safe" {...props}>
       <Button
         label="Add e-mail sign-in"
+        variant={props.onDismiss ? 'secondary' : 'primary'}
         isCompact
         onPress={() => navigation.navigate('EmailAddress')}
       />

@@ -62,6 +62,6 @@ function createStyles(colors: Colors) {
     invalidCell: { borderColor: colors.errorText },
     nextCell: { borderWidth: 2, borderColor: colors.text },
     // iOS delivers no touches to a view with an opacity of 0.01 or less.
-    input: { opacity: 0.02, fontSize: 1 },
+    input: { opacity: 0.02, color: 'transparent', fontSize: 1 },
   });
 }

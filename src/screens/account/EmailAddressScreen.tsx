@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { hasErrorCode } from '../../api/ApiError';
-import type { SessionStatus } from '../../auth/session';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -19,7 +18,7 @@ import { ScreenIntro } from './ScreenIntro';
 import { EMAIL_DRAFT_KEY } from './signInValues';
 import { useCodeRequest } from './useCodeRequest';
 
-const INTROS: Record<SessionStatus, { title: string; text: string }> = {
+const INTROS = {
   signedOut: {
     title: 'Welcome back',
     text: 'Enter the address you added to Firmday. We will send you a 6-digit code.',
@@ -29,6 +28,10 @@ const INTROS: Record<SessionStatus, { title: string; text: string }> = {
     text: 'We will send you a 6-digit code. If the address has an account, the decisions on this phone join it.',
   },
   signInRequired: {
+    title: 'Sign in with e-mail',
+    text: "We will send you a 6-digit code. That address's record replaces the decisions on this phone, so export them first.",
+  },
+  linked: {
     title: 'Sign in again',
     text: 'We will send you a 6-digit code. Your drafts and unsynced changes are kept.',
   },
@@ -37,10 +40,11 @@ const INTROS: Record<SessionStatus, { title: string; text: string }> = {
 export function EmailAddressScreen({
   navigation,
 }: ScreenProps<'EmailAddress'>) {
-  const intro = INTROS[useSessionStatus()];
+  const status = useSessionStatus();
   const isOnline = useIsOnline();
   // Queued changes belong to the linked account, so its address is the only choice.
   const linkedEmail = useUser()?.email;
+  const intro = INTROS[linkedEmail ? 'linked' : status];
   const [draft = '', setDraft] = useLocalValue(EMAIL_DRAFT_KEY);
   const email = linkedEmail ?? normalizeEmail(draft);
   const { request, resendAt } = useCodeRequest(email);
@@ -62,12 +66,18 @@ export function EmailAddressScreen({
     <ScrollScreen
       header={<StackHeader />}
       footer={
-        <Button
-          label={request.isPending ? 'Sending…' : 'Send code'}
-          isBusy={request.isPending}
-          isDisabled={!isOnline}
-          onPress={sendCode}
-        />
+        <>
+          {!isOnline && <OfflineBanner action="signing in" />}
+          {isOnline && request.error && !isRefused && (
+            <Banner tone="error" message={describeError(request.error)} />
+          )}
+          <Button
+            label={request.isPending ? 'Sending…' : 'Send code'}
+            isBusy={request.isPending}
+            isDisabled={!isOnline}
+            onPress={sendCode}
+          />
+        </>
       }
     >
       <ScreenIntro title={intro.title}>{intro.text}</ScreenIntro>
@@ -95,10 +105,6 @@ export function EmailAddressScreen({
           onSubmitEditing={sendCode}
         />
       </Card>
-      {!isOnline && <OfflineBanner action="signing in" />}
-      {isOnline && request.error && !isRefused && (
-        <Banner tone="error" message={describeError(request.error)} />
-      )}
     </ScrollScreen>
   );
 }

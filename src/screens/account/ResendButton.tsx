@@ -1,4 +1,6 @@
 import { useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 
 type ResendButtonProps = {
@@ -17,17 +19,28 @@ export function ResendButton({ resendAt, isBusy, onPress }: ResendButtonProps) {
   const remainingSeconds = useSyncExternalStore(subscribeToSeconds, () =>
     Math.max(0, Math.ceil((resendAt - Date.now()) / 1000)),
   );
-  const label =
-    remainingSeconds > 0
-      ? `Send a new code in ${remainingSeconds}s`
-      : 'Send a new code';
+  if (remainingSeconds > 0) {
+    return (
+      <AppText
+        variant="small"
+        color="captionText"
+        align="center"
+        style={styles.countdown}
+      >
+        You can ask for a new code in {remainingSeconds}s
+      </AppText>
+    );
+  }
   return (
     <Button
       variant="plain"
-      label={isBusy ? 'Sending…' : label}
+      label={isBusy ? 'Sending…' : 'Send a new code'}
       isBusy={isBusy}
-      isDisabled={remainingSeconds > 0}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: 12, fontVariant: ['tabular-nums'] },
+});

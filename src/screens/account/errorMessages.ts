@@ -6,7 +6,7 @@ export const INVALID_EMAIL_MESSAGE =
 
 const MESSAGES: Record<string, string> = {
   invalid_email: INVALID_EMAIL_MESSAGE,
-  wrong_code: "That code isn't right. Check the newest e-mail and try again.",
+  wrong_code: "That code isn't right. Use the latest one we sent.",
   code_expired: 'That code no longer works. Send a new one.',
   mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",
   network_error: "Couldn't reach Firmday. Check your connection and try again.",

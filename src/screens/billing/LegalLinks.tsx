@@ -6,7 +6,7 @@ export function LegalLinks() {
   return (
     <View>
       <AppText variant="caption" color="captionText" align="center">
-        Pro renews monthly until you cancel in the store.
+        Renews monthly until you cancel in the store.
       </AppText>
       <View style={styles.links}>
         <TextLink label="Terms" url="/terms" />

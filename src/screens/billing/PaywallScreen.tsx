@@ -20,7 +20,7 @@ import { usePurchaseFlow } from './usePurchaseFlow';
 const ENTITLEMENT_STALE_TIME_MS = 5000;
 
 // Below this height, measured at the default text size, a pinned offer would hide the benefits.
-const MIN_HEIGHT_FOR_PINNED_OFFER = 560;
+const MIN_HEIGHT_FOR_PINNED_OFFER = 640;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { next } = route.params;

@@ -33,7 +33,7 @@ export function ProBenefits() {
       <FeatureRow
         icon="infinity"
         title="Unlimited decisions"
-        description="And as many coaching sessions as they take."
+        description="With all the coaching they take."
       />
       <FeatureRow
         icon="dots-grid"
@@ -58,5 +58,5 @@ export function ProBenefits() {
 }
 
 const styles = StyleSheet.create({
-  benefits: { flexGrow: 1, gap: 16, paddingHorizontal: 8, paddingTop: 8 },
+  benefits: { flexGrow: 1, gap: 16, paddingHorizontal: 8 },
 });

@@ -57,14 +57,14 @@ export function SubscriptionScreen({
         <ListRow
           icon="open-in-new"
           title="Manage subscription"
-          subtitle="Change or cancel it in the store"
+          subtitle="Change or cancel in the store"
           role="link"
           onPress={() => openUrl(billing.managementUrl)}
         />
         <ListRow
           icon="restore"
           title={runningAction ? 'Restoring…' : 'Restore'}
-          subtitle="Use a subscription you already pay for"
+          subtitle="If you already pay for Pro"
           accessory={null}
           disabled={isBlocked || runningAction !== null}
           onPress={() => runAction('restore')}
