@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '32%' },
 });

@@ -7,10 +7,11 @@ const MINUTE_MS = 60_000;
 function subscribeToMinutes(listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function scheduleTick(): void {
+    // Countdowns are floored, so their text changes 1 ms after the full minute.
     timer = setTimeout(() => {
       listener();
       scheduleTick();
-    }, MINUTE_MS - (Date.now() % MINUTE_MS));
+    }, MINUTE_MS - (Date.now() % MINUTE_MS) + 1);
   }
   scheduleTick();
   const subscription = AppState.addEventListener('change', listener);
