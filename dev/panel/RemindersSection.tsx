@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ComponentProps } from 'react';
+import { focusManager, useQuery } from '@tanstack/react-query';
+import { type ComponentProps, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { CardGroup } from '../../src/components/Card';
 import { Chip } from '../../src/components/Chip';
@@ -19,8 +19,16 @@ function formatTimestamp(timestamp: string | number): string {
   return `${formatDate(date, 'short')}, ${formatDate(date, 'time')}`;
 }
 
+/** On a phone, permissions and events change in other apps, from which the user then returns. */
+function simulateReturnToApp(): void {
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+}
+
 export function RemindersSection() {
   const { calendar, localNotifications, push } = useEnvironment().fakes;
+  useEffect(() => calendar?.state.subscribe(simulateReturnToApp), [calendar]);
+  useEffect(() => push?.state.subscribe(simulateReturnToApp), [push]);
   return (
     <>
       {calendar && <CalendarControls calendar={calendar} />}

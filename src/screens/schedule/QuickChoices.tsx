@@ -1,7 +1,10 @@
 import { addDays } from 'date-fns/addDays';
+import { isEqual } from 'date-fns/isEqual';
+import { isSameDay } from 'date-fns/isSameDay';
 import { max } from 'date-fns/max';
 import { startOfDay } from 'date-fns/startOfDay';
-import { ChipGroup } from '../../components/Chip';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
 import {
   combineDayAndTime,
   formatDay,
@@ -21,33 +24,47 @@ export function QuickChoices({ start, onChange }: QuickChoicesProps) {
   const days = DAY_OFFSETS.map(offset => addDays(today, offset));
   const times = HOURS.map(hour => getHourOnDay(start, hour));
 
-  function selectDay(day: number) {
+  function selectDay(day: Date) {
     // Today at the selected hour may have passed.
     onChange(max([combineDayAndTime(day, start), getNextSlot(Date.now())]));
   }
 
   return (
-    <>
-      <ChipGroup
-        label="Suggested days"
-        isStretched
-        options={days.map(day => ({
-          value: day.getTime(),
-          label: formatDay(day, today),
-        }))}
-        value={startOfDay(start).getTime()}
-        onChange={selectDay}
-      />
-      <ChipGroup
-        label="Suggested times"
-        isStretched
-        options={times.map(time => ({
-          value: time.getTime(),
-          label: formatDate(time, 'time'),
-        }))}
-        value={start.getTime()}
-        onChange={time => onChange(new Date(time))}
-      />
-    </>
+    <View style={styles.grid}>
+      <View role="radiogroup" aria-label="Suggested days" style={styles.row}>
+        {days.map(day => (
+          <Chip
+            key={day.getTime()}
+            label={formatDay(day, today)}
+            isSelected={isSameDay(day, start)}
+            onPress={() => selectDay(day)}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+      <View role="radiogroup" aria-label="Suggested times" style={styles.row}>
+        {times.map(time => (
+          <Chip
+            key={time.getHours()}
+            label={formatDate(time, 'time')}
+            isSelected={isEqual(time, start)}
+            onPress={() => onChange(time)}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { gap: 8 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 8,
+  },
+  // The two rows share three columns, and a chip with large text outgrows its column.
+  chip: { minWidth: '31.8%', paddingHorizontal: 4 },
+});

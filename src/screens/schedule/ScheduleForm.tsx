@@ -22,6 +22,7 @@ type ScheduleFormProps = {
   defaultCalendar: WritableCalendar;
   /** The calendar of the task's current event, if this device has one. */
   eventCalendarId?: string;
+  submitLabel: string;
   onSaved(): void;
 };
 
@@ -38,6 +39,7 @@ export function ScheduleForm({
   calendars,
   defaultCalendar,
   eventCalendarId,
+  submitLabel,
   onSaved,
 }: ScheduleFormProps) {
   const { haptics } = useServices();
@@ -90,7 +92,7 @@ export function ScheduleForm({
         />
       )}
       <Button
-        label={task.scheduledAt ? 'Reschedule' : 'Add to calendar'}
+        label={submitLabel}
         isDisabled={isPast}
         isBusy={saving.isPending}
         onPress={() => saving.mutate()}

@@ -64,7 +64,6 @@ export function ScheduleSheet({ task, deadline, sheet }: ScheduleSheetProps) {
   const calendars = sheet.access?.calendars ?? [];
   const defaultCalendar =
     calendars.find(({ isPrimary }) => isPrimary) ?? calendars[0];
-  const isScheduled = task.scheduledAt !== null;
 
   return (
     <Sheet
@@ -79,7 +78,7 @@ export function ScheduleSheet({ task, deadline, sheet }: ScheduleSheetProps) {
           message="This event was deleted from your calendar, so the task is no longer scheduled."
         />
       )}
-      {isScheduled && !calendarSync.getOwnEventId(task) && (
+      {sheet.isOnOtherDevice && (
         <Banner
           tone="neutral"
           icon="cellphone"
@@ -101,10 +100,11 @@ export function ScheduleSheet({ task, deadline, sheet }: ScheduleSheetProps) {
           calendars={calendars}
           defaultCalendar={defaultCalendar}
           eventCalendarId={sheet.access?.event?.calendarId}
+          submitLabel={sheet.isScheduled ? 'Reschedule' : 'Add to calendar'}
           onSaved={sheet.close}
         />
       )}
-      {isScheduled && (
+      {sheet.isScheduled && (
         <Button
           label="Unschedule"
           variant="secondary"

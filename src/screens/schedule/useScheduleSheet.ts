@@ -33,9 +33,9 @@ export function useScheduleSheet(task: Task) {
   });
 
   const opening = useMutation({
-    mutationFn: async () => {
+    mutationFn: async ({ decisionId }: Task) => {
       await calendar.requestPermission();
-      return calendarSync.reconcile([task.decisionId]);
+      return calendarSync.reconcile([decisionId]);
     },
     onSettled: async () => {
       await access.refetch();
@@ -43,13 +43,20 @@ export function useScheduleSheet(task: Task) {
     },
   });
 
+  // The sheet describes the task as it was opened, so its layout holds still while it closes.
+  const { variables: openedTask = task, data: deletedTasks = [] } = opening;
+  const wasEventDeleted = deletedTasks.some(({ id }) => id === task.id);
+  const isScheduled = openedTask.scheduledAt !== null && !wasEventDeleted;
+
   return {
     isOpen,
     isOpening: opening.isPending,
     /** Undefined when the calendars could not be read. */
     access: access.isError ? undefined : access.data,
-    wasEventDeleted: Boolean(opening.data?.some(({ id }) => id === task.id)),
-    open: () => opening.mutate(),
+    wasEventDeleted,
+    isScheduled,
+    isOnOtherDevice: isScheduled && !calendarSync.getOwnEventId(openedTask),
+    open: () => opening.mutate(task),
     close: () => setIsOpen(false),
   };
 }

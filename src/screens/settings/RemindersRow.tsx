@@ -64,7 +64,7 @@ export function RemindersRow() {
           <Banner
             tone="neutral"
             icon="bell-off-outline"
-            message="This phone blocks Firmday's notifications."
+            message="Blocked on this phone"
             action={{ label: 'Open Settings', onPress: openSystemSettings }}
           />
         </View>
