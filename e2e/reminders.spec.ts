@@ -1,6 +1,7 @@
 import { type Phone, expect, test } from './support/phone';
 
 async function listReminders(phone: Phone) {
+  await phone.page.waitForFunction('globalThis.environment');
   return (await phone.getFakeState('localNotifications')).scheduled;
 }
 
