@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -41,8 +41,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       header={<StackHeader isModal />}
       footer={isOfferPinned && <Offer />}
     >
-      <ProBenefits />
-      {!isOfferPinned && <Offer />}
+      <ProBenefits>{!isOfferPinned && <Offer />}</ProBenefits>
     </ScrollScreen>
   );
 }
@@ -95,7 +94,7 @@ function Offer() {
   }
 
   return (
-    <>
+    <View style={styles.offer}>
       {renderBanner()}
       <PriceCard
         price={price.isSuccess ? price.data : undefined}
@@ -115,6 +114,10 @@ function Offer() {
         onPress={() => runAction('restore')}
       />
       <LegalLinks />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  offer: { gap: 8 },
+});

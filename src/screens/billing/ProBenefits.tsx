@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppMark } from '../../components/AppMark';
 import { AppText } from '../../components/AppText';
@@ -20,7 +21,8 @@ function describeQuota(user: User | null): string {
     : 'You have used your three free decisions. They stay yours either way.';
 }
 
-export function ProBenefits() {
+/** `children` go between the headline and the list of benefits. */
+export function ProBenefits({ children }: PropsWithChildren) {
   const user = useUser();
   const missingCount = MIN_CLOSED_COUNT - useDecisions(isClosed).length;
   return (
@@ -30,6 +32,7 @@ export function ProBenefits() {
         Keep deciding{'\n'}with Pro.
       </AppText>
       <AppText color="secondaryText">{describeQuota(user)}</AppText>
+      {children}
       <FeatureRow
         icon="infinity"
         title="Unlimited decisions"
