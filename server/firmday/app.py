@@ -15,8 +15,8 @@ from firmday.pages.router import router as pages_router
 from firmday.settings import Settings
 from firmday.sync.router import router as sync_router
 
-# Fits 100 mutations with every text field at its limit.
-MAX_BODY_BYTES = 2 * 1024 * 1024
+# The routes that take a batch of mutations or a clip have limits of their own.
+MAX_BODY_BYTES = 128 * 1024
 
 
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
@@ -39,6 +39,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     )
     app.state.settings = settings
     app.state.integrations = integrations
+    app.state.engine = engine
     app.state.session_factory = create_session_factory(engine)
     add_error_handlers(app)
     for router in (

@@ -1,9 +1,13 @@
-"""The declarative base, and engine and session construction."""
+"""The declarative base, and engine and session construction.
+
+End a frequent read with a commit: a rollback makes psycopg discard its prepared statements.
+"""
 
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
+from pydantic_core import from_json
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -12,6 +16,12 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase
+
+# No request holds a connection while it waits for another service, so a few keep one core busy.
+POOL_SIZE = 10
+CONNECTION_TIMEOUT_SECONDS = 10
+# The timeout releases the row locks of a process whose host vanished during a transaction.
+SESSION_OPTIONS = "-c timezone=UTC -c idle_in_transaction_session_timeout=60s"
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -41,11 +51,15 @@ def build_driver_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
-    # hide_parameters keeps users' text out of logged database errors.
     return create_async_engine(
         build_driver_url(database_url),
+        # Keeps users' text out of the messages of database errors.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        json_deserializer=from_json,
+        pool_size=POOL_SIZE,
+        # An overflow connection is closed after one use, and opening one costs several requests.
+        max_overflow=0,
+        connect_args={"connect_timeout": CONNECTION_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
     )
 
 

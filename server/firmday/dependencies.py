@@ -7,7 +7,7 @@ from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from starlette.requests import HTTPConnection
 
 from firmday.accounts.errors import InvalidTokenError
@@ -24,6 +24,11 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 async def get_integrations(connection: HTTPConnection) -> Integrations:
     integrations: Integrations = connection.app.state.integrations
     return integrations
+
+
+async def get_engine(connection: HTTPConnection) -> AsyncEngine:
+    engine: AsyncEngine = connection.app.state.engine
+    return engine
 
 
 async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
@@ -47,6 +52,7 @@ async def get_client_address(request: Request) -> str:
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppIntegrations = Annotated[Integrations, Depends(get_integrations)]
+DatabaseEngine = Annotated[AsyncEngine, Depends(get_engine)]
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
 ClientAddress = Annotated[str, Depends(get_client_address)]
 BearerCredentials = Annotated[
@@ -54,19 +60,17 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_user_id(credentials: BearerCredentials, settings: AppSettings) -> UUID:
+async def get_user_id(credentials: BearerCredentials, request: Request) -> UUID:
     """Verify the token only. A service detects a deleted user when it reads the user's row."""
     if credentials is None:
         raise InvalidTokenError("the Authorization header has no bearer token")
-    return decode_token(credentials.credentials, settings.token_secret)
+    return decode_token(credentials.credentials, request.app.state.settings.token_secret)
 
 
-async def get_optional_user_id(
-    credentials: BearerCredentials, settings: AppSettings
-) -> UUID | None:
+async def get_optional_user_id(credentials: BearerCredentials, request: Request) -> UUID | None:
     """Return None for an invalid token as for a missing one."""
     try:
-        return await get_user_id(credentials, settings)
+        return await get_user_id(credentials, request)
     except InvalidTokenError:
         return None
 

@@ -16,5 +16,6 @@ class Health(Schema):
 @router.get("/health")
 async def get_health(session: DatabaseSession) -> Health:
     """Answer 200 when the database is reachable, and 503 otherwise."""
-    await session.execute(select(1))
+    async with session.begin():
+        await session.execute(select(1))
     return Health(status="ok")

@@ -76,7 +76,7 @@ async def authenticate_socket(websocket: WebSocket, settings: Settings) -> UUID 
 
 async def load_version(session_factory: SessionFactory, user_id: UUID) -> int | None:
     try:
-        async with session_factory() as session:
+        async with session_factory.begin() as session:
             return await session.scalar(select(User.last_version).filter_by(id=user_id))
     except (OperationalError, PoolTimeoutError) as error:
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER) from error

@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, load_only
 
 from firmday.accounts.models import User
 from firmday.accounts.users import lock_user
@@ -18,21 +18,36 @@ from firmday.sync.decision_changes import (
     apply_decision_mutation,
     require_status,
 )
-from firmday.sync.models import ProcessedMutation, RejectionCode
+from firmday.sync.models import RejectionCode
 from firmday.sync.mutations import (
     DecisionMutation,
     DeleteDecision,
     InvalidMutation,
     Mutation,
     SaveDecisionType,
+    Transition,
     UpdateUser,
 )
 from firmday.sync.reminder_changes import get_reminder_state, update_reminders
+from firmday.sync.results import record_mutations, record_rejection
 from firmday.sync.schemas import MutationResult
 from firmday.sync.user_changes import save_decision_type, update_user
 from firmday.versioning import allocate_version
 
 Batch = Sequence[Mutation | InvalidMutation]
+
+SELECT_DECISIONS = select(Decision).where(
+    Decision.user_id == bindparam("user_id"),
+    Decision.id == any_(bindparam("decision_ids", type_=ARRAY(Uuid))),
+)
+SELECT_FOR_TRANSITIONS = SELECT_DECISIONS.options(
+    joinedload(Decision.tasks), joinedload(Decision.reopens), joinedload(Decision.outcome)
+)
+# Most batches only edit tasks, which reads few of a decision's columns.
+SELECT_FOR_TASK_EDITS = SELECT_DECISIONS.options(
+    joinedload(Decision.tasks),
+    load_only(Decision.status, Decision.lock_id, Decision.last_action_at, raiseload=True),
+)
 
 
 async def push_mutations(
@@ -42,21 +57,20 @@ async def push_mutations(
         if tokens := get_push_tokens(batch):
             await lock_token_holders(session, user_id, tokens)
         user = await lock_user(session, user_id)
-        rejection_codes = await load_rejection_codes(session, user_id, batch)
+        codes = await record_mutations(session, user_id, [mutation.id for mutation in batch])
         decisions = await load_decisions(session, user_id, batch)
         reminder_state = get_reminder_state(user, decisions)
         for mutation in batch:
-            if mutation.id in rejection_codes:
+            if mutation.id in codes:
                 continue
             try:
                 await apply_mutation(session, user, decisions, mutation)
-                code = None
+                codes[mutation.id] = None
             except MutationRejectedError as rejection:
-                code = rejection.code
-            rejection_codes[mutation.id] = code
-            session.add(ProcessedMutation(user_id=user_id, id=mutation.id, rejection_code=code))
+                codes[mutation.id] = rejection.code
+                await record_rejection(session, user_id, mutation.id, rejection.code)
         await update_reminders(session, user, decisions, reminder_state)
-    return [build_result(mutation.id, rejection_codes[mutation.id]) for mutation in batch]
+    return [build_result(mutation.id, codes[mutation.id]) for mutation in batch]
 
 
 def get_push_tokens(batch: Batch) -> set[str]:
@@ -74,29 +88,16 @@ def build_result(mutation_id: UUID, code: RejectionCode | None) -> MutationResul
     return MutationResult(id=mutation_id, status="rejected" if code else "applied", code=code)
 
 
-async def load_rejection_codes(
-    session: AsyncSession, user_id: UUID, batch: Batch
-) -> dict[UUID, RejectionCode | None]:
-    """Return the stored result of each mutation in `batch` that was processed before."""
-    rows = await session.execute(
-        select(ProcessedMutation.id, ProcessedMutation.rejection_code).where(
-            ProcessedMutation.user_id == user_id,
-            ProcessedMutation.id.in_([mutation.id for mutation in batch]),
-        )
-    )
-    return {row.id: row.rejection_code for row in rows}
-
-
 async def load_decisions(
     session: AsyncSession, user_id: UUID, batch: Batch
 ) -> dict[UUID, Decision]:
     decision_ids = {item.decision_id for item in batch if isinstance(item, DecisionMutation)}
+    if not decision_ids:
+        return {}
+    has_transition = any(isinstance(mutation, Transition) for mutation in batch)
     decisions = await session.scalars(
-        select(Decision)
-        .where(Decision.user_id == user_id, Decision.id.in_(decision_ids))
-        .options(
-            joinedload(Decision.tasks), joinedload(Decision.reopens), joinedload(Decision.outcome)
-        )
+        SELECT_FOR_TRANSITIONS if has_transition else SELECT_FOR_TASK_EDITS,
+        {"user_id": user_id, "decision_ids": list(decision_ids)},
     )
     return {decision.id: decision for decision in decisions.unique()}
 

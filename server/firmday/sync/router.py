@@ -2,9 +2,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from firmday.dependencies import AppIntegrations, DatabaseSession, UserId
+from firmday.dependencies import AppIntegrations, DatabaseEngine, DatabaseSession, UserId
 from firmday.sync import events, pull, push
 from firmday.sync.schemas import MutationBatch, MutationResults, SyncPage
+
+# Fits 100 mutations with every text field at its limit.
+MAX_BATCH_BYTES = 2 * 1024 * 1024
 
 router = APIRouter(tags=["sync"])
 router.include_router(events.router)
@@ -12,13 +15,13 @@ router.include_router(events.router)
 
 @router.get("/sync")
 async def pull_changes(
-    user_id: UserId, session: DatabaseSession, since: Annotated[int, Query(ge=0, lt=2**53)] = 0
+    user_id: UserId, engine: DatabaseEngine, since: Annotated[int, Query(ge=0, lt=2**53)] = 0
 ) -> SyncPage:
     """Return at most 500 records whose version is above `since`."""
-    return await pull.pull_changes(session, user_id, since)
+    return await pull.pull_changes(engine, user_id, since)
 
 
-@router.post("/sync")
+@router.post("/sync", max_body_size=MAX_BATCH_BYTES)
 async def push_mutations(
     body: MutationBatch, user_id: UserId, session: DatabaseSession, integrations: AppIntegrations
 ) -> MutationResults:
