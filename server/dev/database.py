@@ -1,6 +1,8 @@
 """Creates and migrates local databases for development, tests and benchmarks."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 import psycopg
@@ -52,6 +54,17 @@ def drop_database(database_url: str) -> None:
     name = sql.Identifier(make_url(database_url).database or "")
     with connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+@contextmanager
+def create_temporary_database(name_prefix: str) -> Iterator[str]:
+    """Yield the address of a new, migrated database, and drop it when the block ends."""
+    database_url = build_sibling_url(f"{name_prefix}_{os.getpid()}")
+    try:
+        prepare_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 if __name__ == "__main__":

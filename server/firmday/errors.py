@@ -12,6 +12,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from firmday.redaction import describe_error
 from firmday.schemas import Schema, normalize_text
 
 logger = logging.getLogger(__name__)
@@ -59,7 +60,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
-        logger.warning("database request failed: %s", error)
+        logger.warning("database request failed: %s", describe_error(error))
         message = "the database is unavailable; retry the request"
         return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", message)
 

@@ -1,28 +1,26 @@
 """The Celery application that schedules and runs every feature's periodic jobs."""
 
 import asyncio
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from typing import Any
 
-from celery import Celery, signals
-from sqlalchemy import NullPool, create_engine, func, select, text
+from celery import Celery
 
+from firmday import database_broker
 from firmday.accounts import jobs as accounts_jobs
 from firmday.billing import jobs as billing_jobs
 from firmday.database import (
-    SessionFactory,
-    build_driver_url,
     create_database_engine,
     create_session_factory,
 )
 from firmday.decisions import jobs as decisions_jobs
 from firmday.diagnostics import jobs as diagnostics_jobs
 from firmday.integrations.container import Integrations
+from firmday.redaction import format_traceback
 from firmday.reminders import jobs as reminders_jobs
 from firmday.scheduling import PeriodicJob
 from firmday.settings import Settings
 
-DATABASE_BROKER_PREFIX = "sqla+"
 JOBS = [
     *reminders_jobs.JOBS,
     *accounts_jobs.JOBS,
@@ -45,13 +43,8 @@ def create_worker(settings: Settings, integrations: Integrations) -> Celery:
     if settings.celery_broker_url:
         worker.conf.update(broker_url=settings.celery_broker_url)
     else:
-        url = build_driver_url(settings.database_url).render_as_string(hide_password=False)
-        worker.conf.update(
-            broker_url=DATABASE_BROKER_PREFIX + url,
-            # A pooled connection would be shared with forked processes.
-            broker_transport_options={"poolclass": NullPool},
-        )
-        jobs.append(PeriodicJob(purge_consumed_messages, timedelta(days=1)))
+        database_broker.configure_broker(worker, settings.database_url)
+        jobs += database_broker.JOBS
     for job in jobs:
         register_job(worker, job, settings, integrations)
     worker.conf.beat_schedule = {job.name: build_schedule_entry(job) for job in jobs}
@@ -63,7 +56,11 @@ def register_job(
 ) -> None:
     @worker.task(name=job.name, shared=False)
     def run_task() -> None:
-        asyncio.run(run_job(job, settings, integrations))
+        try:
+            asyncio.run(run_job(job, settings, integrations))
+        except Exception as error:
+            # Celery logs the message of the exception that a task raises.
+            raise RuntimeError(format_traceback(error)) from None
 
 
 async def run_job(job: PeriodicJob, settings: Settings, integrations: Integrations) -> None:
@@ -84,23 +81,3 @@ def build_schedule_entry(job: PeriodicJob) -> dict[str, Any]:
         # After a worker outage only the latest run is needed.
         "options": {"expires": job.interval.total_seconds()},
     }
-
-
-async def purge_consumed_messages(session_factory: SessionFactory, _: Integrations) -> None:
-    """The PostgreSQL broker hides a message that it has delivered, but never deletes it."""
-    async with session_factory.begin() as session:
-        await session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
-
-
-@signals.worker_init.connect
-@signals.beat_init.connect
-def create_broker_tables(sender: Any, **_: Any) -> None:
-    """Serialize the PostgreSQL broker's first use, which fails when two processes race for it."""
-    worker, broker_url = sender.app, sender.app.conf.broker_url
-    if not broker_url.startswith(DATABASE_BROKER_PREFIX):
-        return
-    engine = create_engine(broker_url.removeprefix(DATABASE_BROKER_PREFIX), poolclass=NullPool)
-    with engine.begin() as connection, worker.connection_for_write() as broker:
-        connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("kombu"))))
-        with broker.default_channel.session:
-            broker.default_channel.queue_declare(worker.conf.task_default_queue)

@@ -5,7 +5,7 @@ import psycopg
 import pytest
 
 from dev.app import create_development_app
-from dev.database import build_sibling_url, drop_database, prepare_database
+from dev.database import create_temporary_database
 from dev.integrations import create_fake_integrations
 from dev.settings import build_development_settings
 from tests.support.device import sign_up
@@ -14,11 +14,11 @@ PERSISTENT_TABLES = ["alembic_version", "sync_epoch"]
 SERVICE_PREFIXES = ("COACH_", "TRANSCRIPTION_", "SMTP_", "APNS_", "APP_STORE_", "GOOGLE_PLAY_")
 
 
-@pytest.fixture(autouse=True)
-def remove_service_variables(monkeypatch):
+@pytest.fixture(scope="session", autouse=True)
+def remove_service_variables():
     """Keep tests, and the processes they start, away from a developer's real services."""
     for name in [name for name in os.environ if name.startswith(SERVICE_PREFIXES)]:
-        monkeypatch.delenv(name)
+        del os.environ[name]
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -28,10 +28,8 @@ def anyio_backend():
 
 @pytest.fixture(scope="session")
 def migrated_database_url():
-    url = build_sibling_url(f"firmday_test_{os.getpid()}")
-    prepare_database(url)
-    yield url
-    drop_database(url)
+    with create_temporary_database("firmday_test") as url:
+        yield url
 
 
 @pytest.fixture
@@ -44,6 +42,12 @@ def database_url(migrated_database_url):
         )
         connection.execute(";".join(f"DELETE FROM {name}" for (name,) in tables.fetchall()))
     return migrated_database_url
+
+
+@pytest.fixture
+def connection(database_url):
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        yield connection
 
 
 @pytest.fixture

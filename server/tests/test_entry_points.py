@@ -1,30 +1,19 @@
-import httpx2
 import pytest
 from starlette.responses import JSONResponse
 
+from dev.processes import PRODUCTION_VARIABLES, run_api_module, run_module, wait_until
 from tests.support.device import sign_up
 from tests.support.http_server import run_scripted_server
-from tests.support.processes import find_free_port, run_api, run_module, wait_until
-
-PRODUCTION_VARIABLES = {
-    "TOKEN_SECRET": "0123456789abcdef0123456789abcdef",
-    "COACH_BASE_URL": "http://127.0.0.1/v1",
-    "COACH_MODEL": "coach",
-    "TRANSCRIPTION_BASE_URL": "http://127.0.0.1/v1",
-    "TRANSCRIPTION_MODEL": "transcriber",
-    "SMTP_HOST": "127.0.0.1",
-    "SMTP_FROM_ADDRESS": "codes@example.com",
-}
+from tests.support.processes import open_client, run_api
 
 
 @pytest.fixture
 async def production_client(database_url):
-    port = find_free_port()
-    variables = {**PRODUCTION_VARIABLES, "API_PORT": str(port)}
-    with run_module(["firmday.main"], database_url, **variables) as server:
-        await server.wait_for_log("Uvicorn running")
-        async with httpx2.AsyncClient(base_url=f"http://127.0.0.1:{port}") as client:
-            yield client
+    async with (
+        run_api_module("firmday.main", database_url, **PRODUCTION_VARIABLES) as api,
+        open_client(api) as client,
+    ):
+        yield client
 
 
 @pytest.mark.parametrize("name", ["TOKEN_SECRET", "COACH_MODEL", "SMTP_HOST"])

@@ -1,34 +1,26 @@
 """Tests with real Celery processes, on the PostgreSQL broker."""
 
-import os
 from contextlib import contextmanager
 
-import psycopg
 import pytest
 from celery.beat import Scheduler
 
-from dev.database import build_sibling_url, drop_database, prepare_database
+from dev.database import create_temporary_database
+from dev.processes import run_module, wait_until
 from firmday.worker import JOBS, create_worker
 from tests.support.builders import create_locked_decision, update_user
-from tests.support.processes import run_module, run_worker, wait_until
+from tests.support.database import wait_for_blocked_backend
+from tests.support.processes import run_worker
 
 SCAN_TASK = "firmday.reminders.jobs.send_due_reminders"
-PURGE_TASK = "firmday.worker.purge_consumed_messages"
+PURGE_TASK = "firmday.database_broker.purge_consumed_messages"
 
 
 @pytest.fixture
 def database_url():
     """A new database, in which the broker and the fake sender have created no tables yet."""
-    url = build_sibling_url(f"firmday_test_worker_{os.getpid()}")
-    prepare_database(url)
-    yield url
-    drop_database(url)
-
-
-@pytest.fixture
-def connection(database_url):
-    with psycopg.connect(database_url, autocommit=True) as connection:
-        yield connection
+    with create_temporary_database("firmday_test_worker") as url:
+        yield url
 
 
 @pytest.fixture(autouse=True)
@@ -61,11 +53,6 @@ def block_sender(connection):
     connection.execute("SELECT pg_advisory_unlock(hashtext('fake_push'))")
 
 
-async def wait_for_blocked_sender(connection):
-    query = "SELECT FROM pg_stat_activity WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    await wait_until(lambda: connection.execute(query).rowcount)
-
-
 async def wait_for_finished_tasks(workers, count):
     await wait_until(lambda: sum(w.read_log().count("succeeded") for w in workers) >= count)
 
@@ -80,7 +67,7 @@ async def test_two_workers_send_a_reminder_once(
     async with run_worker(database_url) as first, run_worker(database_url) as second:
         with block_sender(connection):
             celery.send_task(SCAN_TASK)
-            await wait_for_blocked_sender(connection)
+            await wait_for_blocked_backend(connection)
             celery.send_task(SCAN_TASK)
             await wait_for_finished_tasks([first, second], 1)
         await wait_for_finished_tasks([first, second], 2)
@@ -94,7 +81,7 @@ async def test_reminder_is_sent_after_its_worker_is_killed(
     async with run_worker(database_url) as worker:
         with block_sender(connection):
             celery.send_task(SCAN_TASK)
-            await wait_for_blocked_sender(connection)
+            await wait_for_blocked_backend(connection)
             worker.kill()
 
     async with run_worker(database_url) as worker:
@@ -119,6 +106,22 @@ async def test_purge_deletes_consumed_messages(database_url, celery, connection)
         await wait_for_finished_tasks([worker], 1)
 
     assert connection.execute("SELECT FROM kombu_message").rowcount == 0
+
+
+async def test_failed_job_logs_no_row_contents(database_url, celery, connection, due_decision_id):
+    connection.execute(
+        """
+        CREATE FUNCTION fail() RETURNS trigger LANGUAGE plpgsql
+            AS $$ BEGIN RAISE 'failing row contains %', OLD; END $$;
+        CREATE TRIGGER fail BEFORE DELETE ON reminders FOR EACH ROW EXECUTE FUNCTION fail()
+        """
+    )
+
+    async with run_worker(database_url) as worker:
+        celery.send_task(SCAN_TASK)
+        await worker.wait_for_log("SQLSTATE P0001")
+
+        assert due_decision_id not in worker.read_log()
 
 
 def test_every_job_is_due_when_beat_starts(celery):

@@ -28,5 +28,6 @@ def decode_token(token: str, secret: SecretStr) -> UUID:
             options={"require_exp": True, "require_sub": True},
         )
         return UUID(claims["sub"])
-    except (JWTError, ValueError) as error:
+    # jose parses the header before it verifies the signature, and nested JSON exhausts the stack.
+    except (JWTError, ValueError, RecursionError) as error:
         raise InvalidTokenError("the bearer token is malformed, forged or expired") from error

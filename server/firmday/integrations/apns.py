@@ -5,14 +5,16 @@ import logging
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
+from typing import Annotated
 from urllib.parse import quote
 
 import httpx2
-from jose import JOSEError, jwt
-from pydantic import BaseModel, HttpUrl, SecretStr, ValidationError, field_validator
+from jose import jwt
+from pydantic import BaseModel, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import SettingsConfigDict
 
 from firmday.clock import get_current_time
+from firmday.integrations.private_keys import require_private_key
 from firmday.integrations.push import Push, PushResult
 from firmday.settings import EnvironmentSettings
 
@@ -37,18 +39,9 @@ class ApnsSettings(EnvironmentSettings):
 
     team_id: str
     key_id: str
-    private_key: SecretStr
+    private_key: Annotated[SecretStr, require_private_key(ALGORITHM)]
     bundle_id: str
     base_url: HttpUrl = HttpUrl("https://api.push.apple.com")
-
-    @field_validator("private_key")
-    @classmethod
-    def validate_private_key(cls, key: SecretStr) -> SecretStr:
-        try:
-            jwt.encode({}, key.get_secret_value(), ALGORITHM)
-        except JOSEError:
-            raise ValueError("expected the PEM text of a .p8 key file") from None
-        return key
 
 
 class ApnsErrorBody(BaseModel):

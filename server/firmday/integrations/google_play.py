@@ -12,7 +12,8 @@ from pydantic import AwareDatetime, Field, SecretStr
 from pydantic_settings import SettingsConfigDict
 
 from firmday.clock import get_current_time
-from firmday.integrations.store_http import open_store_client, require_private_key
+from firmday.integrations.private_keys import require_private_key
+from firmday.integrations.store_http import open_store_client
 from firmday.integrations.stores import (
     APP_ID,
     PRODUCT_ID,

@@ -5,8 +5,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import httpx2
-from jose import JOSEError, jwk
-from pydantic import AfterValidator, SecretStr, ValidationError
+from jose import JOSEError
+from pydantic import ValidationError
 
 from firmday.integrations.stores import StoreRequestError
 
@@ -25,16 +25,3 @@ async def open_store_client(timeout_seconds: float) -> AsyncIterator[httpx2.Asyn
         raise StoreRequestError(f"{host} answered with status {status}") from None
     except (httpx2.HTTPError, TimeoutError, ValidationError, JOSEError) as error:
         raise StoreRequestError(type(error).__name__) from None
-
-
-def require_private_key(algorithm: str) -> AfterValidator:
-    """Return a settings validator, so that an unusable key stops the start-up."""
-
-    def validate_key(pem: SecretStr) -> SecretStr:
-        try:
-            jwk.construct(pem.get_secret_value(), algorithm).sign(b"")
-        except (JOSEError, ValueError, TypeError, AttributeError):
-            raise ValueError(f"expected a PEM private key for {algorithm}") from None
-        return pem
-
-    return AfterValidator(validate_key)

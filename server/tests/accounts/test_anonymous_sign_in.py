@@ -10,7 +10,7 @@ from pydantic import SecretStr
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from firmday.accounts.tokens import encode_token
-from tests.support.coaching import get_error
+from tests.support.device import get_error
 
 PROXY = "10.0.0.1"
 

@@ -2,7 +2,7 @@ import pytest
 
 from firmday.accounts.email_codes import hash_email
 from tests.support.accounts import EMAIL
-from tests.support.coaching import get_error
+from tests.support.device import get_error
 from tests.support.populated_user import count_rows_containing, list_user_tables, populate_user
 
 

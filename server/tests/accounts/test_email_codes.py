@@ -8,7 +8,7 @@ from sqlalchemy import select
 from firmday.accounts.email_codes import ATTEMPT_LIMIT_PER_CLIENT, SEND_LIMIT_PER_CLIENT
 from firmday.accounts.models import EmailCode
 from tests.support.accounts import EMAIL, build_wrong_code, fail_delivery
-from tests.support.coaching import get_error
+from tests.support.device import get_error
 
 
 @pytest.fixture

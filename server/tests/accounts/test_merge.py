@@ -12,8 +12,8 @@ from firmday.decisions.models import Decision, DeletedDecision, Message
 from firmday.reminders.models import Reminder
 from tests.support.accounts import build_fake_purchase_token, post_purchase
 from tests.support.builders import build_lock, build_mutation
-from tests.support.coaching import get_error, get_messages, send_message, start_decision
-from tests.support.device import sign_up
+from tests.support.coaching import get_messages, send_message, start_decision
+from tests.support.device import get_error, sign_up
 from tests.support.populated_user import count_rows_containing, populate_user
 
 

@@ -6,7 +6,7 @@ import pytest
 from firmday.billing.service import VERIFY_LIMIT_PER_USER
 from firmday.integrations.stores import PurchaseRejectedError, StoreRequestError
 from tests.support.accounts import post_purchase
-from tests.support.coaching import get_error
+from tests.support.device import get_error
 
 
 async def list_pro_flags(*devices):

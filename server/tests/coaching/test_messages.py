@@ -10,7 +10,6 @@ from firmday.integrations.provider_errors import ProviderError
 from tests.support.builders import build_lock, build_mutation, create_draft
 from tests.support.coaching import (
     build_reply_output,
-    get_error,
     get_messages,
     lock_and_close,
     lock_and_reopen,
@@ -18,6 +17,7 @@ from tests.support.coaching import (
     start_decision,
     store_messages,
 )
+from tests.support.device import get_error
 
 
 async def test_stores_the_message_and_its_reply(device, model):

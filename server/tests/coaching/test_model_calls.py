@@ -15,8 +15,8 @@ from firmday.integrations.openai_transcriber import OpenAiTranscriber, Transcrip
 from firmday.rate_limits import enforce_rate_limit
 from tests.support.audio import build_wav, upload_clip
 from tests.support.builders import create_draft, create_locked_decision
-from tests.support.coaching import build_reply_output, get_error, send_message
-from tests.support.device import sign_up
+from tests.support.coaching import build_reply_output, send_message
+from tests.support.device import get_error, sign_up
 from tests.support.http_server import never_respond, respond_after, run_scripted_server
 from tests.support.openai import build_completion, build_error
 

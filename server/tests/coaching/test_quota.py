@@ -4,7 +4,8 @@ from uuid import uuid4
 
 from firmday.clock import get_current_time
 from tests.support.builders import build_mutation
-from tests.support.coaching import get_error, send_message, set_user_fields, start_decision
+from tests.support.coaching import send_message, set_user_fields, start_decision
+from tests.support.device import get_error
 
 
 async def get_started_count(device):

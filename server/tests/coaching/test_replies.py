@@ -7,7 +7,8 @@ from firmday.clock import get_current_time
 from firmday.coaching.outputs import REPLY_SCHEMA, ReplyOutput
 from firmday.coaching.prompts import COACH_PROMPT, CRISIS_REFERRAL
 from firmday.integrations.provider_errors import MalformedOutputError, ProviderError
-from tests.support.coaching import build_reply_output, get_error, send_message, start_decision
+from tests.support.coaching import build_reply_output, send_message, start_decision
+from tests.support.device import get_error
 
 TWO_QUESTIONS = build_reply_output(question="Why now? And why you?")
 

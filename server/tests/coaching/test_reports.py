@@ -5,7 +5,8 @@ from sqlalchemy import select
 
 from firmday.coaching.models import MessageReport
 from tests.support.builders import build_mutation
-from tests.support.coaching import get_error, get_messages, send_message
+from tests.support.coaching import get_messages, send_message
+from tests.support.device import get_error
 
 
 @pytest.fixture

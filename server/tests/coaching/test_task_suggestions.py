@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.builders import build_lock, build_mutation
-from tests.support.coaching import get_error, start_decision
+from tests.support.coaching import start_decision
+from tests.support.device import get_error
 
 TITLES = ["Call Dana", "Draft the note", "Publish the price"]
 

@@ -7,7 +7,7 @@ from firmday.coaching.limits import MAX_CLIP_BYTES
 from firmday.integrations.provider_errors import ProviderError
 from firmday.integrations.transcription import AudioClip
 from tests.support.audio import build_wav, upload_clip
-from tests.support.coaching import get_error
+from tests.support.device import get_error
 
 # One second of a 440 Hz tone in AAC.
 M4A = Path(__file__).with_name("tone.m4a").read_bytes()

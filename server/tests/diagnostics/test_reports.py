@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from firmday.diagnostics.jobs import purge_old_reports
 from firmday.diagnostics.models import DiagnosticReport
-from tests.support.coaching import get_error
+from tests.support.device import get_error
 from tests.support.populated_user import count_rows_containing
 
 FRAMES = "at render (address at index.bundle:1:2345)\nat forEach (native)"

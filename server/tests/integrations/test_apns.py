@@ -19,9 +19,9 @@ from starlette.applications import Starlette
 from starlette.responses import JSONResponse, Response
 from starlette.routing import Route
 
+from dev.processes import find_free_port
 from firmday.integrations.apns import ApnsClient, ApnsSettings
 from firmday.integrations.push import Push, PushResult
-from tests.support.processes import find_free_port
 
 KEY = ec.generate_private_key(ec.SECP256R1())
 KEY_PEM = KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()

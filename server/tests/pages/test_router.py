@@ -9,7 +9,7 @@ from tests.support.accounts import (
     fail_delivery,
     read_latest_code,
 )
-from tests.support.coaching import get_error
+from tests.support.device import get_error
 
 PATHS = ["/privacy", "/terms", "/delete-account"]
 

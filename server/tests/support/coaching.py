@@ -34,10 +34,6 @@ async def get_messages(device):
     return (await device.pull())["changes"]["messages"]
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 class ScriptedModel:
     """Returns or raises `outputs` in order, then behaves like FakeCoach."""
 

@@ -3,17 +3,17 @@ import json
 from contextlib import asynccontextmanager
 from uuid import uuid4
 
-import psycopg
 import pytest
 import uvicorn
 from websockets.asyncio.client import connect
 
+from dev.processes import TIMEOUT_SECONDS, find_free_port, wait_until
 from firmday.accounts.tokens import encode_token
 from firmday.database import create_database_engine, create_session_factory
 from firmday.sync import events
 from tests.support.builders import build_mutation, create_draft
 from tests.support.device import Device, sign_up
-from tests.support.processes import TIMEOUT_SECONDS, find_free_port, run_api, wait_until
+from tests.support.processes import run_api
 
 LISTENERS = (
     "FROM pg_stat_activity WHERE application_name = 'firmday-listener'"
@@ -21,18 +21,13 @@ LISTENERS = (
 )
 
 
-def execute_sql(database_url, statement, *parameters):
-    with psycopg.connect(database_url) as connection:
-        return connection.execute(statement, parameters or None).rowcount
-
-
 @pytest.fixture
-async def port(app, database_url):
+async def port(app, connection):
     """The port on which this process serves `app`, whose listener is connected."""
     config = uvicorn.Config(app, port=find_free_port(), lifespan="off", log_config=None)
     server = uvicorn.Server(config)
     task = asyncio.create_task(server.serve())
-    await wait_until(lambda: server.started and execute_sql(database_url, f"SELECT {LISTENERS}"))
+    await wait_until(lambda: server.started and connection.execute(f"SELECT {LISTENERS}").rowcount)
     yield config.port
     server.should_exit = True
     await task
@@ -78,13 +73,13 @@ async def test_change_reaches_every_socket_of_the_user(port, session_factory, de
         assert [await receive_version(first), await receive_version(second)] == [2, 2]
 
 
-async def test_change_of_another_user_is_not_sent(port, database_url, device, other_device):
+async def test_change_of_another_user_is_not_sent(port, connection, device, other_device):
     statement = "UPDATE users SET last_version = %s WHERE id = %s"
     async with open_socket(port, device.token) as socket:
         await receive_version(socket)
 
-        execute_sql(database_url, statement, 99, other_device.user_id)
-        execute_sql(database_url, statement, 2, device.user_id)
+        connection.execute(statement, [99, other_device.user_id])
+        connection.execute(statement, [2, device.user_id])
 
         assert await receive_version(socket) == 2
 
@@ -116,21 +111,21 @@ async def test_token_of_a_missing_user_closes_with_4401(port, settings):
         assert await receive_close_code(socket) == 4401
 
 
-async def test_deleting_the_user_closes_with_4401(port, database_url, device):
+async def test_deleting_the_user_closes_with_4401(port, connection, device):
     async with open_socket(port, device.token) as socket:
         await receive_version(socket)
 
-        execute_sql(database_url, "DELETE FROM users")
+        connection.execute("DELETE FROM users")
 
         assert await receive_close_code(socket) == 4401
 
 
-async def test_change_during_a_listener_outage_is_sent(port, database_url, device):
+async def test_change_during_a_listener_outage_is_sent(port, connection, device):
     async with open_socket(port, device.token) as socket:
         await receive_version(socket)
 
-        execute_sql(database_url, f"SELECT pg_terminate_backend(pid, 10000) {LISTENERS}")
-        execute_sql(database_url, "UPDATE users SET last_version = 2")
+        connection.execute(f"SELECT pg_terminate_backend(pid, 10000) {LISTENERS}")
+        connection.execute("UPDATE users SET last_version = 2")
 
         assert await receive_changed_version(socket, 1) == 2
 
