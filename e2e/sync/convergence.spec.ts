@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
-import { applyMutation, applyMutations } from '../../src/domain/applyMutation';
+import { applyMutations } from '../../src/domain/applyMutation';
 import type { Decision } from '../../src/types/records';
+import { predictRejectionCode } from '../../test/predictRejectionCode';
 import { API_URL } from './support/api';
 import { expectConvergence, openDevicePair } from './support/device';
 import { createDraft, createLockedDecision } from './support/mutations';
@@ -64,10 +65,7 @@ function selectMutatedFields(decisions: ReadonlyMap<string, Decision>) {
 function replayResults(initialRecords, results: ServerLog) {
   return results.reduce((records, { mutation, code }) => {
     const decision = records.decisions.get(mutation.decisionId);
-    const change = decision
-      ? applyMutation(decision, mutation)
-      : mutation.type !== 'deleteDecision' && 'decision_not_found';
-    expect(code).toBe(typeof change === 'string' ? change : null);
+    expect(code).toBe(predictRejectionCode(decision, mutation));
     return applyMutations(records, [mutation]);
   }, initialRecords);
 }

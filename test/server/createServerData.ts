@@ -6,6 +6,7 @@ import type {
   User,
 } from '../../src/types/records';
 import { buildUser } from '../builders';
+import { predictRejectionCode } from '../predictRejectionCode';
 
 export type ServerData = ReturnType<typeof createServerData>;
 
@@ -40,13 +41,11 @@ export function createServerData() {
       return null;
     }
     const decision = data.getDecision(mutation.decisionId);
-    if (!decision && mutation.type !== 'deleteDecision') {
-      return 'decision_not_found';
+    const code = predictRejectionCode(decision, mutation);
+    if (code) {
+      return code;
     }
-    const result = decision ? applyMutation(decision, mutation) : null;
-    if (typeof result === 'string') {
-      return result;
-    }
+    const result = decision && applyMutation(decision, mutation);
     if (result) {
       data.putDecision(result);
     } else {
