@@ -18,6 +18,8 @@ export type SheetProps = PropsWithChildren<{
   isOpen: boolean;
   /** Called when the user dismisses the sheet. Set `isOpen` to false in response. */
   onClose(): void;
+  /** Called when the sheet has slid into view. */
+  onOpened?(): void;
   title: string;
   description?: string;
 }>;
@@ -26,6 +28,7 @@ export type SheetProps = PropsWithChildren<{
 export function Sheet({
   isOpen,
   onClose,
+  onOpened,
   title,
   description,
   children,
@@ -69,6 +72,7 @@ export function Sheet({
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={index => index >= 0 && onOpened?.()}
       onDismiss={handleDismiss}
       topInset={top + LAYOUT.gap}
       keyboardBlurBehavior="restore"

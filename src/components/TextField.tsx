@@ -2,6 +2,7 @@ import {
   BottomSheetTextInput,
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
+import type { ComponentType, Ref } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -21,6 +22,7 @@ import {
 import { AppText } from './AppText';
 
 export type TextFieldProps = TextInputProps & {
+  ref?: Ref<TextInput>;
   label: string;
   /** For a field whose visible label is a heading outside it. */
   isLabelHidden?: boolean;
@@ -44,7 +46,9 @@ export function TextField({
 }: TextFieldProps) {
   const { colors, isDark } = useTheme();
   const isInSheet = useBottomSheetInternal(true) !== null;
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  const Input: ComponentType<TextInputProps> = isInSheet
+    ? BottomSheetTextInput
+    : TextInput;
   const note = error ?? hint;
   useAnnouncement(error);
   return (

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useThemedStyles } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -10,10 +11,11 @@ import { useBottomInset } from './Screen';
 import { TOAST_DURATION_MS, hideToast, useToastStore } from './toastStore';
 import { Touchable } from './Touchable';
 
-/** Draws the current toast above the tab bar or a screen's main button. */
+/** Draws the current toast above the tab bar or a screen's main button, and above the keyboard. */
 export function ToastHost() {
   const styles = useThemedStyles(createStyles);
-  const bottom = useBottomInset() + LAYOUT.tabBarHeight + LAYOUT.gap;
+  const bottomInset = useBottomInset();
+  const bottom = bottomInset + LAYOUT.tabBarHeight + LAYOUT.gap;
   const toast = useToastStore(state => state.toast);
   useAnnouncement(toast?.message);
 
@@ -29,7 +31,10 @@ export function ToastHost() {
   }
   const { message, action } = toast;
   return (
-    <View style={[styles.host, { bottom }]}>
+    <KeyboardStickyView
+      offset={{ opened: bottomInset }}
+      style={[styles.host, { bottom }]}
+    >
       <Animated.View
         role="status"
         entering={FadeIn.duration(150)}
@@ -52,7 +57,7 @@ export function ToastHost() {
           </Touchable>
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

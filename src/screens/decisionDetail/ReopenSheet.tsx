@@ -91,7 +91,7 @@ function ReopenForm({ decision, onCancel, onReopened }: ReopenFormProps) {
         <TextField
           label="Reason"
           isLabelHidden
-          placeholder="What do you know now that you didn't then?"
+          placeholder="What is different now?"
           multiline
           value={reason}
           onChangeText={setReason}

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,11 +18,12 @@ export type TaskEditor = { task: Task | null; key: number };
 type TaskFormProps = {
   decision: Decision;
   task: Task | null;
+  shouldFocus: boolean;
   onClose(): void;
   onDelete(task: Task): void;
 };
 
-type TaskEditorSheetProps = Omit<TaskFormProps, 'task'> & {
+type TaskEditorSheetProps = Omit<TaskFormProps, 'task' | 'shouldFocus'> & {
   editor: TaskEditor;
   isOpen: boolean;
 };
@@ -32,18 +33,33 @@ export function TaskEditorSheet({
   isOpen,
   ...formProps
 }: TaskEditorSheetProps) {
+  // The field takes the focus only once the sheet is in view, so their animations do not compete.
+  const [openedKey, setOpenedKey] = useState<number | null>(null);
   return (
     <Sheet
       isOpen={isOpen}
       onClose={formProps.onClose}
+      onOpened={() => setOpenedKey(key)}
       title={task ? 'Edit task' : 'New task'}
     >
-      <TaskForm key={key} task={task} {...formProps} />
+      <TaskForm
+        key={key}
+        task={task}
+        shouldFocus={openedKey === key}
+        {...formProps}
+      />
     </Sheet>
   );
 }
 
-function TaskForm({ decision, task, onClose, onDelete }: TaskFormProps) {
+function TaskForm({
+  decision,
+  task,
+  shouldFocus,
+  onClose,
+  onDelete,
+}: TaskFormProps) {
+  const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useLocalValue(
     buildUserKey<string>(`taskTitle/${task?.id ?? 'new'}/${decision.id}`),
   );
@@ -55,6 +71,12 @@ function TaskForm({ decision, task, onClose, onDelete }: TaskFormProps) {
   const error =
     getTextError('taskTitle', text) ??
     (task ? null : getTaskLimitError(decision));
+
+  useEffect(() => {
+    if (shouldFocus) {
+      inputRef.current?.focus();
+    }
+  }, [shouldFocus]);
 
   function submitTitle(title: string): Promise<boolean> {
     const fields = { decisionId: decision.id, title };
@@ -77,10 +99,10 @@ function TaskForm({ decision, task, onClose, onDelete }: TaskFormProps) {
     <>
       <Card>
         <TextField
+          ref={inputRef}
           label="Task"
           isLabelHidden
           placeholder="One concrete step"
-          autoFocus
           multiline
           submitBehavior="submit"
           returnKeyType="done"

@@ -25,6 +25,8 @@ const FILL_ANIMATION = {
   reduceMotion: ReduceMotion.Never,
 };
 
+const FADE_ANIMATION = { duration: 120 };
+
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 type HoldToLockButtonProps = {
@@ -46,10 +48,10 @@ export function HoldToLockButton({
   const { haptics } = useServices();
   const [isHeld, setIsHeld] = useState(false);
   const progress = useSharedValue(0);
+  const trackOpacity = useSharedValue(0);
   const isActive = isHeld || isLocked;
 
   const completeHold = useEffectEvent(() => {
-    haptics.trigger('success');
     setIsHeld(false);
     onHoldComplete();
   });
@@ -62,11 +64,14 @@ export function HoldToLockButton({
   }, [isHeld]);
 
   useEffect(() => {
-    progress.set(isActive ? withTiming(1, FILL_ANIMATION) : 0);
-  }, [isActive, progress]);
+    progress.set(
+      isActive ? withTiming(1, FILL_ANIMATION) : withTiming(0, FADE_ANIMATION),
+    );
+    trackOpacity.set(withTiming(isActive ? 1 : 0, FADE_ANIMATION));
+  }, [isActive, progress, trackOpacity]);
 
   const trackStyle = useAnimatedStyle(() => ({
-    opacity: progress.get() > 0 ? 1 : 0,
+    opacity: trackOpacity.get(),
     transform: [{ scaleX: 1 - progress.get() }],
   }));
 

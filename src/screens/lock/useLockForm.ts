@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { useServices } from '../../context/ServicesContext';
 import { toCalendarDate } from '../../domain/deadline';
 import {
   LOCK_FIELD_NAMES,
@@ -23,6 +24,7 @@ export function useLockForm(
   decision: Decision,
   onInvalid: (fieldName: LockFieldName) => void,
 ) {
+  const { haptics } = useServices();
   const today = useClock(toCalendarDate);
   const [edits, setEdits] = useLocalValue(
     buildUserKey<Partial<LockForm>>(`lockForm/${decision.id}`),
@@ -72,6 +74,7 @@ export function useLockForm(
       confidence: form.confidence,
     });
     if (isStored) {
+      haptics.trigger('success');
       resetToDecision('DecisionDetail');
       setEdits(undefined);
     }
