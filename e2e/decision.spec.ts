@@ -1,3 +1,4 @@
+import { sendMessage, startDecision } from './support/coaching';
 import {
   chooseOption,
   holdLock,
@@ -142,8 +143,14 @@ test.describe('in Los Angeles', () => {
 
   async function lockForToday(phone: Phone, time: string) {
     await phone.page.clock.install({ time: getInstant(time) });
-    await startWithSample(phone);
-    await openLock(phone, DRAFT_TITLE);
+    await phone.start();
+    await startDecision(phone);
+    await sendMessage(phone, DRAFT_TITLE);
+    await phone.getButton('Ready to lock').click();
+    await phone.page
+      .getByRole('textbox', { name: 'Decision' })
+      .fill(DRAFT_TITLE);
+    await phone.page.getByRole('textbox', { name: 'I choose' }).fill('Support');
     await chooseOption(phone, 'Today');
     await holdLock(phone);
     await expectSuggestedTasks(phone);

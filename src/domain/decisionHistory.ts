@@ -39,22 +39,16 @@ export function listDecisionEvents(decision: Decision): DecisionEvent[] {
 }
 
 /**
- * Returns the summary's options other than the chosen one. A choice that matches no option is
- * taken to be the user's rewording of the preferred option.
+ * Returns the summary's options other than the chosen one. When the choice is worded like none of
+ * them, `isChoiceExcluded` is false: any of the options may be the one that the user meant.
  */
-export function listRejectedOptions({
-  summary,
-  chosenOption,
-}: Decision): string[] {
-  if (!summary || chosenOption === null) {
-    return [];
-  }
-  const listOptionsExcept = (excluded: string | null) =>
-    summary.options.filter(
-      option => option.toLowerCase() !== excluded?.toLowerCase(),
-    );
-  const otherOptions = listOptionsExcept(chosenOption);
-  return otherOptions.length < summary.options.length
-    ? otherOptions
-    : listOptionsExcept(summary.preferredOption);
+export function listAlternatives({ summary, chosenOption }: Decision): {
+  options: string[];
+  isChoiceExcluded: boolean;
+} {
+  const allOptions = summary?.options ?? [];
+  const options = allOptions.filter(
+    option => option.toLowerCase() !== chosenOption?.toLowerCase(),
+  );
+  return { options, isChoiceExcluded: options.length < allOptions.length };
 }

@@ -28,7 +28,10 @@ test('updates the countdown each minute', async () => {
 });
 
 test('shows the reasoning, the contingency plan and the options passed over', async () => {
-  const summary = buildSummary({ contingencyPlan: 'Ask three first.' });
+  const summary = buildSummary({
+    options: ['$49 for new customers only', 'Stay at $29'],
+    contingencyPlan: 'Ask three first.',
+  });
   await renderDecision(buildLockedDecision({ summary }));
 
   expect(

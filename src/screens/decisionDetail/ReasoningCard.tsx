@@ -1,16 +1,20 @@
 import { CardGroup } from '../../components/Card';
+import { listAlternatives } from '../../domain/decisionHistory';
 import { formatPrediction } from '../../domain/outcome';
-import { listRejectedOptions } from '../../domain/decisionHistory';
 import type { Decision } from '../../types/records';
 import { LabelledText } from './LabelledText';
 
 /** What the user had in mind at the lock. Parts that they left empty are omitted. */
 export function ReasoningCard({ decision }: { decision: Decision }) {
+  const { options, isChoiceExcluded } = listAlternatives(decision);
   const rows = [
     { label: 'If it gets hard', text: decision.summary?.contingencyPlan },
     { label: 'Because', text: decision.reasoning },
     { label: 'Your prediction', text: formatPrediction(decision) },
-    { label: 'Passed over', text: listRejectedOptions(decision).join('\n') },
+    {
+      label: isChoiceExcluded ? 'Passed over' : 'Options you weighed',
+      text: options.join('\n'),
+    },
   ].filter(({ text }) => text);
 
   return rows.length === 0 ? null : (
