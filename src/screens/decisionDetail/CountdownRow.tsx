@@ -7,6 +7,7 @@ import { getDeadlineInstant } from '../../domain/deadline';
 import type { LockedDecision } from '../../domain/decision';
 import { useClock } from '../../hooks/useClock';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { TONES } from '../../theme/colors';
 import { formatDay } from '../../utils/formatDay';
 import { formatDate } from '../../utils/formatting';
@@ -29,6 +30,7 @@ const CIRCLE = {
 export function CountdownRow({ decision }: { decision: LockedDecision }) {
   const { colors } = useTheme();
   const { text, urgency, tone } = useCountdown(decision.deadline);
+  const isNarrow = useIsNarrow();
   const instant = getDeadlineInstant(decision.deadline);
   const arcLength = useClock(now => {
     const totalMs = instant.getTime() - Date.parse(decision.lockedAt);
@@ -59,7 +61,11 @@ export function CountdownRow({ decision }: { decision: LockedDecision }) {
         />
       </View>
       <View style={styles.texts}>
-        <AppText variant="statistic" color={color}>
+        <AppText
+          variant="statistic"
+          color={color}
+          style={isNarrow && styles.narrowText}
+        >
           {text}
         </AppText>
         <AppText variant="caption" color="captionText">
@@ -87,5 +93,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  narrowText: { fontSize: 25, lineHeight: 30 },
   texts: { flex: 1, gap: 2 },
 });

@@ -33,6 +33,8 @@ import { ClosedTaskSection, TaskSection } from './TaskSection';
 import { Timeline } from './Timeline';
 import { useTaskDeletion } from './useTaskDeletion';
 
+const LONG_TITLE_LENGTH = 60;
+
 export function DecisionDetailScreen({ route }: ScreenProps<'DecisionDetail'>) {
   const decision = useDecision(route.params.decisionId);
   return decision ? (
@@ -70,7 +72,12 @@ function DecisionDetail({ storedDecision }: { storedDecision: Decision }) {
           <AppText variant="caption" weight="medium" color="captionText">
             {formatCaption(decision)}
           </AppText>
-          <AppText role="heading" variant="title">
+          <AppText
+            role="heading"
+            variant={
+              decision.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'
+            }
+          >
             {decision.title}
           </AppText>
         </View>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -30,18 +31,30 @@ type ReopenSheetProps = {
 export function ReopenSheet({ decision, isOpen, onClose }: ReopenSheetProps) {
   const styles = useThemedStyles(createStyles);
   const resetToDecision = useResetToDecision(decision.id);
+  // Above a keyboard there is room only for the field and its buttons.
+  const isQuotationShown = useKeyboardState(state => !state.isVisible);
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       title="What changed?"
-      description="Reopening clears the deadline and goes on your record. When you locked this, you wrote:"
+      description={
+        isQuotationShown
+          ? 'Reopening clears the deadline and goes on your record. When you locked this, you wrote:'
+          : undefined
+      }
     >
-      <View style={styles.quotation}>
-        <AppText variant="heading" numberOfLines={4} style={styles.quotedText}>
-          {decision.reasoning || decision.chosenOption}
-        </AppText>
-      </View>
+      {isQuotationShown && (
+        <View style={styles.quotation}>
+          <AppText
+            variant="heading"
+            numberOfLines={4}
+            style={styles.quotedText}
+          >
+            {decision.reasoning || decision.chosenOption}
+          </AppText>
+        </View>
+      )}
       <ReopenForm
         decision={decision}
         onCancel={onClose}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Card';
-import { CheckRing } from '../../components/CheckRing';
+import { CHECK_RING_SIZE, CheckRing } from '../../components/CheckRing';
 import { showToast } from '../../components/toastStore';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
@@ -10,6 +10,7 @@ import { useThemedStyles } from '../../context/ThemeContext';
 import { formatTaskSchedule } from '../../domain/schedule';
 import { getOpenTaskLimitError } from '../../domain/tasks';
 import { useClock } from '../../hooks/useClock';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSetTaskDone } from '../../hooks/useSetTaskDone';
 import type { Colors } from '../../theme/colors';
 import { LAYOUT } from '../../theme/layout';
@@ -40,9 +41,12 @@ export function TaskRow({
   const setTaskDone = useSetTaskDone();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
+  const isNarrow = useIsNarrow();
   const schedule = useClock(now =>
     task.done ? null : formatTaskSchedule(task, now),
   );
+
+  const scheduleControl = <ScheduleControl task={task} decision={decision} />;
 
   const actions = [
     index > 0 && { label: 'Move up', run: () => onMove(index - 1) },
@@ -100,8 +104,11 @@ export function TaskRow({
             </AppText>
           )}
         </Touchable>
-        <ScheduleControl task={task} decision={decision} />
+        {!isNarrow && scheduleControl}
       </View>
+      {isNarrow && !task.done && (
+        <View style={styles.secondLine}>{scheduleControl}</View>
+      )}
       <Divider />
     </View>
   );
@@ -139,6 +146,13 @@ function createStyles(colors: Colors) {
       justifyContent: 'center',
       paddingVertical: 9,
       paddingRight: 8,
+    },
+    secondLine: {
+      alignItems: 'flex-start',
+      marginTop: -12,
+      marginLeft: CHECK_RING_SIZE + LAYOUT.gap,
+      paddingBottom: 4,
+      pointerEvents: 'box-none',
     },
     doneTitle: { textDecorationLine: 'line-through' },
   });
