@@ -94,6 +94,18 @@ test('renames a task', async () => {
   expect(listServerTitles()).toEqual(['Call Sam', 'Task 2']);
 });
 
+test('marks a restored edit as not saved', async () => {
+  const { decision, restart } = await renderTasks();
+  await press('Edit Task 1');
+  await typeText('Task', 'Call S');
+
+  await restart();
+  await openDecision(decision);
+  await press('Edit Task 1');
+
+  expect(screen.getByText('This change is not saved yet.')).toBeOnTheScreen();
+});
+
 test('hides a deleted task at once and sends the deletion when Undo expires', async () => {
   const { listServerTitles } = await renderTasks();
 

@@ -63,6 +63,7 @@ function TaskForm({
   const [draft, setDraft] = useLocalValue(
     buildUserKey<string>(`taskTitle/${task?.id ?? 'new'}/${decision.id}`),
   );
+  const [isDraftRestored] = useState(draft !== undefined);
   // Once saved, the title stays in the field while the sheet closes.
   const [savedTitle, setSavedTitle] = useState<string | null>(null);
   const [hasAttempted, setHasAttempted] = useState(false);
@@ -110,6 +111,9 @@ function TaskForm({
           onChangeText={setDraft}
           onSubmitEditing={save}
           error={!isSubmitted && (hasAttempted || text.trim()) ? error : null}
+          hint={
+            task && isDraftRestored ? 'This change is not saved yet.' : null
+          }
           style={styles.input}
         />
       </Card>
