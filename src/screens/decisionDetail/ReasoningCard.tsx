@@ -7,10 +7,12 @@ import { LabelledText } from './LabelledText';
 /** What the user had in mind at the lock. Parts that they left empty are omitted. */
 export function ReasoningCard({ decision }: { decision: Decision }) {
   const { options, isChoiceExcluded } = listAlternatives(decision);
+  // A closed decision shows its prediction beside its outcome.
+  const prediction = decision.outcome ? null : formatPrediction(decision);
   const rows = [
     { label: 'If it gets hard', text: decision.summary?.contingencyPlan },
     { label: 'Because', text: decision.reasoning },
-    { label: 'Your prediction', text: formatPrediction(decision) },
+    { label: 'Your prediction', text: prediction },
     {
       label: isChoiceExcluded ? 'Passed over' : 'Options you weighed',
       text: options.join('\n'),

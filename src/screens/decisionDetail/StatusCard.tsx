@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { CardGroup } from '../../components/Card';
 import { StatusBadge } from '../../components/StatusBadge';
 import { type ClosedDecision, isClosed, isLocked } from '../../domain/decision';
-import { MAX_OUTCOME_VALUE } from '../../domain/outcome';
+import { MAX_OUTCOME_VALUE, formatPrediction } from '../../domain/outcome';
 import { LAYOUT } from '../../theme/layout';
 import type { Decision } from '../../types/records';
 import { formatDay } from '../../utils/formatDay';
@@ -43,6 +43,7 @@ export function StatusCard({ decision }: { decision: Decision }) {
 
 function OutcomeCard({ decision }: { decision: ClosedDecision }) {
   const { note, value } = decision.outcome;
+  const prediction = formatPrediction(decision);
   return (
     <CardGroup>
       <StatusRow
@@ -53,6 +54,9 @@ function OutcomeCard({ decision }: { decision: ClosedDecision }) {
       <LabelledText label="You chose" weight="medium">
         {decision.chosenOption}
       </LabelledText>
+      {prediction !== null && (
+        <LabelledText label="Your prediction">{prediction}</LabelledText>
+      )}
       {note !== '' && <LabelledText label="What happened">{note}</LabelledText>}
     </CardGroup>
   );
