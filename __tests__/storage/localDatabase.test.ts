@@ -39,6 +39,19 @@ describe('outbox', () => {
     expect((await readAfterRestart()).outbox).toEqual(expected);
   });
 
+  test('keeps the identity of a decision that a new mutation leaves alone', async () => {
+    const decisions = [buildLockedDecision(), buildLockedDecision()];
+    const { database } = await openDatabase({ decisions });
+    const getFirst = () =>
+      database.get().records.decisions.get(decisions[0].id);
+    await database.enqueue([buildCreateTask(decisions[0])]);
+    const expected = getFirst();
+
+    await database.enqueue([buildCreateTask(decisions[1])]);
+
+    expect(getFirst()).toBe(expected);
+  });
+
   test('holds a repeated mutation id once', async () => {
     const { database } = await openDatabase();
     const mutation = buildCreateTask(buildDraft());

@@ -50,7 +50,7 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
 
   function publish(changes: Partial<LocalState>): void {
     const next = { ...state.get(), ...changes };
-    if (changes.serverRecords || changes.outbox) {
+    if (changes.serverRecords) {
       next.records = applyMutations(next.serverRecords, next.outbox);
     }
     state.set(next);
@@ -92,12 +92,11 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
     enqueue: (mutations: readonly Mutation[]) =>
       runWrite(async current => {
         const queuedIds = new Set(current.outbox.map(({ id }) => id));
-        const outbox = [
-          ...current.outbox,
-          ...mutations.filter(({ id }) => !queuedIds.has(id)),
-        ];
+        const added = mutations.filter(({ id }) => !queuedIds.has(id));
+        const outbox = [...current.outbox, ...added];
         await writeEntries(storage, { [KEYS.outbox]: outbox });
-        publish({ outbox });
+        // Without a replay, the decisions of earlier mutations keep their identity.
+        publish({ outbox, records: applyMutations(current.records, added) });
       }),
 
     /** Ignores a page that was requested in an earlier `generation`. */
