@@ -4,7 +4,7 @@ from collections.abc import Collection, Set
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Executable, Select, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Executable, Select, Uuid, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import Mapped
 
@@ -56,19 +56,30 @@ def select_versions(model: type[Base], names: Collection[str]) -> Select[*tuple[
     )
 
 
-def select_parts(model: type[Base], names: Collection[str]) -> Select[*tuple[Any, ...]]:
-    decision_ids = bindparam("decision_ids", type_=ARRAY(Uuid))
-    return select_fields(model, names).where(
-        model.__table__.columns.decision_id == any_(decision_ids)
+def select_parts(
+    model: type[Base], names: Collection[str], *order_names: str
+) -> Select[*tuple[Any, ...]]:
+    """Look up each decision's rows by index, which the sorted lateral subquery enforces.
+
+    With `decision_id = ANY(...)`, PostgreSQL reads all the user's rows for every page.
+    """
+    id_array = bindparam("decision_ids", type_=ARRAY(Uuid))
+    ids = func.unnest(id_array).table_valued("owner_id").render_derived()
+    parts = (
+        select_fields(model, [*names, *order_names])
+        .where(model.__table__.columns.decision_id == ids.c.owner_id)
+        .order_by(*order_names)
+        .lateral()
     )
+    return select(parts).join_from(ids, parts, true()).order_by(*order_names)
 
 
 SELECT_DECISIONS = select_versions(Decision, DecisionRecord.model_fields)
 SELECT_MESSAGES = select_versions(Message, MessageRecord.model_fields)
 SELECT_DELETED_IDS = select_versions(DeletedDecision, ["id"])
-SELECT_TASKS = select_parts(Task, TaskRecord.model_fields).order_by(Task.position, Task.id)
-SELECT_REOPENS = select_parts(Reopen, ReopenRecord.model_fields).order_by(Reopen.position)
-SELECT_OUTCOMES = select_parts(Outcome, OutcomeRecord.model_fields)
+SELECT_TASKS = select_parts(Task, TaskRecord.model_fields, "position", "id")
+SELECT_REOPENS = select_parts(Reopen, ReopenRecord.model_fields, "position")
+SELECT_OUTCOMES = select_parts(Outcome, OutcomeRecord.model_fields, "logged_at")
 
 
 async def load_changes(
