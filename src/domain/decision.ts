@@ -25,6 +25,9 @@ export type LockedDecision = Decision & Commitment & { status: 'locked' };
 export type ClosedDecision = Decision &
   Commitment & { status: 'closed'; closedAt: string; outcome: Outcome };
 
+/** The part of a locked decision that only a new lock changes. */
+export type Lock = Pick<LockedDecision, 'id' | 'lockId' | 'deadline'>;
+
 export function isLocked(decision: Decision): decision is LockedDecision {
   return decision.status === 'locked';
 }
@@ -46,8 +49,15 @@ export function countDoneTasks(decision: Decision): number {
   return decision.tasks.filter(task => task.done).length;
 }
 
-export function isOverdue(decision: LockedDecision, now: number): boolean {
-  return getUrgency(getDeadlineInstant(decision.deadline), now) === 'overdue';
+/** Orders by deadline, then id. Both are ASCII, and `localeCompare` is slow in Hermes. */
+export function compareDeadlines(a: Lock, b: Lock): number {
+  const isEarlier =
+    a.deadline === b.deadline ? a.id < b.id : a.deadline < b.deadline;
+  return isEarlier ? -1 : 1;
+}
+
+export function isOverdue({ deadline }: Lock, now: number): boolean {
+  return getUrgency(getDeadlineInstant(deadline), now) === 'overdue';
 }
 
 export function canLogOutcome(decision: LockedDecision, now: number): boolean {

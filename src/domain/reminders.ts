@@ -1,7 +1,7 @@
 import type { ContextOptions } from 'date-fns';
 import type { LocalNotification } from '../services/LocalNotifications';
 import { getDeadlineInstant } from './deadline';
-import type { LockedDecision } from './decision';
+import type { Lock } from './decision';
 
 /** The server has the same kinds, texts and times; `contract/` holds the cases that both run. */
 const REMINDER_KINDS = [
@@ -25,11 +25,11 @@ const MAX_SCHEDULED_COUNT = 50;
 export type Reminder = LocalNotification & { lockId: string };
 
 /**
- * Returns both reminders of each decision, in the device's time zone or in `options.in`. One whose
+ * Returns both reminders of each lock, in the device's time zone or in `options.in`. One whose
  * time in `previousReminders` has passed keeps that time, so flying west never repeats it.
  */
 export function listReminders(
-  decisions: readonly LockedDecision[],
+  locks: readonly Lock[],
   previousReminders: readonly Reminder[],
   now: number,
   options?: ContextOptions<Date>,
@@ -39,7 +39,7 @@ export function listReminders(
       .filter(({ timestamp }) => timestamp <= now)
       .map(reminder => [reminder.id, reminder]),
   );
-  return decisions.flatMap(({ id: decisionId, lockId, deadline }) => {
+  return locks.flatMap(({ id: decisionId, lockId, deadline }) => {
     const deadlineTime = getDeadlineInstant(deadline, options).getTime();
     return REMINDER_KINDS.map(({ kind, leadTimeMs, title, body }) => {
       // The server's apns-collapse-id, so that iOS shows one copy if both sources deliver.

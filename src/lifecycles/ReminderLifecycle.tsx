@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { isLocked } from '../domain/decision';
 import { useClock } from '../hooks/useClock';
 import { useDispatch } from '../hooks/useDispatch';
 import { useLocalState } from '../hooks/useLocalState';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
-import { useDecisions } from '../hooks/useRecords';
+import { useLocks } from '../hooks/useRecords';
 import { useSessionStatus } from '../hooks/useSessionStatus';
 import { replaceLocalReminders } from '../sync/localReminders';
 import { useDeviceReport } from './reminders/useDeviceReport';
@@ -31,14 +30,14 @@ export function ReminderLifecycle() {
 function UserReminders() {
   const { device } = useServices();
   const dispatch = useDispatch();
-  const decisions = useDecisions(isLocked);
+  const locks = useLocks();
   const timeZone = useClock(() => device.getTimeZone());
   const { status, wasAsked, request } = useNotificationPermission();
   // Undefined while a pull from 0 has delivered only part of the records.
   const isOn = useLocalState(({ position, records }) =>
     position.isComplete ? records.user?.notificationsOn : undefined,
   );
-  const shouldAsk = isOn && !wasAsked && decisions.length > 0;
+  const shouldAsk = isOn && !wasAsked && locks.length > 0;
 
   useEffect(() => {
     if (shouldAsk) {
@@ -54,10 +53,6 @@ function UserReminders() {
 
   useDeviceReport('timeZone', timeZone);
   useDeviceReport('pushToken', usePushToken(status === 'granted'));
-  useLocalReminders(
-    decisions,
-    isOn && status && status === 'granted',
-    timeZone,
-  );
+  useLocalReminders(locks, isOn && status && status === 'granted', timeZone);
   return null;
 }

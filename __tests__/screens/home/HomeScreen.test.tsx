@@ -6,6 +6,7 @@ import {
   getDateIn,
 } from '../../../test/builders';
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { renderDuringFirstPull } from '../../../test/renderDuringFirstPull';
 
 test('shows the empty state without decisions', async () => {
   await renderApp();
@@ -17,6 +18,12 @@ test('never shows a negative quota', async () => {
   await renderApp({ user: { decisionsStarted: 6 } });
 
   expect(screen.getByText('0 of 3 free left')).toBeOnTheScreen();
+});
+
+test('shows no quota until the first pull has ended', async () => {
+  await renderDuringFirstPull([]);
+
+  expect(screen.queryByText(/free left/)).toBeNull();
 });
 
 test('sends a task ticked on its card to the server', async () => {

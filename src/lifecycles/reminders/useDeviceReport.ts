@@ -29,7 +29,9 @@ export function useDeviceReport(field: DeviceField, value: string | null) {
       report?.userId !== current.userId || report.value !== current.value;
     if (serverValue === current.value) {
       offeredRef.current = current;
-      setReport(current);
+      if (hasChanged) {
+        setReport(current);
+      }
     } else if (hasChanged || serverValue === null) {
       offeredRef.current = current;
       dispatch({ type: 'updateUser', [field]: current.value }).then(

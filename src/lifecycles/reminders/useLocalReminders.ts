@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useClient } from '../../context/ClientContext';
 import { useServices } from '../../context/ServicesContext';
-import type { LockedDecision } from '../../domain/decision';
+import type { Lock } from '../../domain/decision';
 import { type Reminder, listReminders } from '../../domain/reminders';
 import { useForegroundCount } from '../../hooks/useForegroundCount';
 import { useLocalState } from '../../hooks/useLocalState';
@@ -12,11 +12,11 @@ import { replaceLocalReminders } from '../../sync/localReminders';
 const REMINDERS_KEY = buildUserKey<Reminder[]>('reminders');
 
 /**
- * Schedules on the device the reminders of `decisions` that the server will not push to it.
+ * Schedules on the device the reminders of `locks` that the server will not push to it.
  * While `isEnabled` is undefined, nothing is known and nothing changes.
  */
 export function useLocalReminders(
-  decisions: LockedDecision[],
+  locks: Lock[],
   isEnabled: boolean | undefined,
   timeZone: string,
 ): void {
@@ -26,7 +26,7 @@ export function useLocalReminders(
   const foregroundCount = useForegroundCount();
   const pushedLockIds = useLocalState(state =>
     canReceivePushes(state)
-      ? decisions.map(({ id }) => state.serverRecords.decisions.get(id)?.lockId)
+      ? locks.map(({ id }) => state.serverRecords.decisions.get(id)?.lockId)
       : [],
   );
 
@@ -35,23 +35,22 @@ export function useLocalReminders(
       return;
     }
     const previous = getValue(database.get().values, REMINDERS_KEY) ?? [];
-    const reminders = listReminders(decisions, previous, Date.now());
+    const reminders = listReminders(locks, previous, Date.now());
     if (JSON.stringify(reminders) !== JSON.stringify(previous)) {
       // The database publishes a failed write, and the app shows it as a notice.
       database.setValue(REMINDERS_KEY, reminders).catch(() => {});
     }
+    const pushedIds = new Set(pushedLockIds);
     replaceLocalReminders(
       localNotifications,
-      reminders.filter(
-        ({ lockId }) => isEnabled && !pushedLockIds.includes(lockId),
-      ),
+      reminders.filter(({ lockId }) => isEnabled && !pushedIds.has(lockId)),
     );
   }, [
     database,
-    decisions,
     foregroundCount,
     isEnabled,
     localNotifications,
+    locks,
     pushedLockIds,
     timeZone,
   ]);

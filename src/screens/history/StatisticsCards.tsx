@@ -2,11 +2,11 @@ import { type PropsWithChildren, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardPair } from '../../components/CardPair';
-import { isClosed, isLocked, isOverdue } from '../../domain/decision';
+import { isClosed, isOverdue } from '../../domain/decision';
 import { isReopened } from '../../domain/history';
 import { type Statistics, computeStatistics } from '../../domain/statistics';
 import { useClock } from '../../hooks/useClock';
-import { useDecisions } from '../../hooks/useRecords';
+import { useDecisions, useLocks } from '../../hooks/useRecords';
 import { ForecastCard } from './ForecastCard';
 import { DaysToActChart, FollowThroughChart } from './StatisticsCharts';
 
@@ -37,24 +37,27 @@ export function StatisticsCards() {
 /** The caption also counts the decisions that the rate leaves out. */
 function FollowThroughStatistic({ statistics }: { statistics: Statistics }) {
   const { followThroughPercent, actedOnCount, actedOnFlags } = statistics;
-  const lockedDecisions = useDecisions(isLocked);
+  const locks = useLocks();
   const reopenedCount = useDecisions(isReopened).length;
   const overdueCount = useClock(
-    now => lockedDecisions.filter(decision => isOverdue(decision, now)).length,
+    now => locks.filter(lock => isOverdue(lock, now)).length,
   );
   const hasValue = followThroughPercent !== null;
-  const captionParts = [
+  const openCounts = [
+    overdueCount > 0 && `${overdueCount}\u00a0overdue`,
+    reopenedCount > 0 && `${reopenedCount}\u00a0reopened`,
+  ];
+  const captionLines = [
     hasValue
       ? `Acted on ${actedOnCount.toLocaleString()} of ${actedOnFlags.length.toLocaleString()}`
       : 'Nothing closed yet',
-    overdueCount > 0 && `${overdueCount}\u00a0overdue`,
-    reopenedCount > 0 && `${reopenedCount}\u00a0reopened`,
+    openCounts.filter(Boolean).join('\u00a0· '),
   ];
   return (
     <Statistic
       label="Follow-through"
       value={hasValue ? `${followThroughPercent}%` : null}
-      caption={captionParts.filter(Boolean).join('\u00a0· ')}
+      caption={captionLines.filter(Boolean).join('\n')}
     >
       <FollowThroughChart flags={actedOnFlags} />
     </Statistic>

@@ -6,12 +6,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
 import { Screen, useScrollContentStyle } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
-import { type LockedDecision, isLocked } from '../../domain/decision';
+import { type Lock, compareDeadlines } from '../../domain/decision';
 import { formatPlan } from '../../domain/quota';
 import { useClock } from '../../hooks/useClock';
 import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
 import { useLocalState } from '../../hooks/useLocalState';
-import { useDecisions, useUser } from '../../hooks/useRecords';
+import { useLocks, useUser } from '../../hooks/useRecords';
 import { useStartDecision } from '../../hooks/useStartDecision';
 import { LAYOUT } from '../../theme/layout';
 import { EmailPromptCard } from './EmailPromptCard';
@@ -26,18 +26,11 @@ const VISIBLE_CARD_COUNT = 5;
 
 export function HomeScreen() {
   const contentStyle = useScrollContentStyle();
-  const lockedDecisions = useDecisions(isLocked);
+  const locks = useLocks();
   const undecidedItems = useUndecidedItems();
-  const sortedDecisions = useMemo(
-    () =>
-      [...lockedDecisions].sort(
-        (a, b) =>
-          a.deadline.localeCompare(b.deadline) || a.id.localeCompare(b.id),
-      ),
-    [lockedDecisions],
-  );
+  const sortedLocks = useMemo(() => [...locks].sort(compareDeadlines), [locks]);
 
-  const isEmpty = sortedDecisions.length + undecidedItems.length === 0;
+  const isEmpty = sortedLocks.length + undecidedItems.length === 0;
 
   return (
     <Screen
@@ -48,7 +41,7 @@ export function HomeScreen() {
       }
     >
       <Animated.FlatList
-        data={sortedDecisions}
+        data={sortedLocks}
         renderItem={renderCard}
         itemLayoutAnimation={LinearTransition}
         initialNumToRender={VISIBLE_CARD_COUNT}
@@ -59,7 +52,7 @@ export function HomeScreen() {
           <>
             <SessionNotice />
             <SyncNotices />
-            {sortedDecisions.length > 0 && <SectionLabel label="Locked" />}
+            {sortedLocks.length > 0 && <SectionLabel label="Locked" />}
           </>
         }
         ListFooterComponentStyle={[styles.section, styles.footer]}
@@ -77,13 +70,14 @@ export function HomeScreen() {
   );
 }
 
-function renderCard({ item }: { item: LockedDecision }) {
-  return <LockedDecisionCard decision={item} />;
+function renderCard({ item }: { item: Lock }) {
+  return <LockedDecisionCard decisionId={item.id} />;
 }
 
 function PlanBadge() {
   const user = useUser();
-  return <Badge label={useClock(now => formatPlan(user, now))} />;
+  const plan = useClock(now => formatPlan(user, now));
+  return useIsFirstPullPending() ? null : <Badge label={plan} />;
 }
 
 function HomeEmptyState() {

@@ -11,17 +11,27 @@ import {
   type LockedDecision,
   canLogOutcome,
   countDoneTasks,
+  isLocked,
 } from '../../domain/decision';
 import { useClock } from '../../hooks/useClock';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useDecision } from '../../hooks/useRecords';
 import { LAYOUT } from '../../theme/layout';
 import { NextTask } from './NextTask';
 
+/** Reads its own decision, so that a change to a task renders no other part of Home. */
 export const LockedDecisionCard = memo(function LockedDecisionCardView({
-  decision,
+  decisionId,
 }: {
-  decision: LockedDecision;
+  decisionId: string;
 }) {
+  const decision = useDecision(decisionId);
+  return decision && isLocked(decision) ? (
+    <CardContent decision={decision} />
+  ) : null;
+});
+
+function CardContent({ decision }: { decision: LockedDecision }) {
   const navigation = useNavigation();
   const isOutcomeDue = useClock(now => canLogOutcome(decision, now));
   const params = { decisionId: decision.id };
@@ -48,7 +58,7 @@ export const LockedDecisionCard = memo(function LockedDecisionCardView({
       )}
     </Card>
   );
-});
+}
 
 function CountdownBadge({ deadline }: { deadline: string }) {
   const { text, tone, urgency } = useCountdown(deadline);

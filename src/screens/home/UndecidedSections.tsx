@@ -8,6 +8,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useStartDecision } from '../../hooks/useStartDecision';
 import type { UndecidedItem } from './useUndecidedItems';
 
+const PAGE_SIZE = 20;
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete draft' }];
 
 export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
@@ -18,11 +19,13 @@ export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
     null,
   );
   const idleItems = items.filter(item => item.isIdle);
+  const activePage = usePagination(items.filter(item => !item.isIdle));
+  const idlePage = usePagination(idleItems);
 
   function renderRow({
     decisionId,
     title,
-    subtitle,
+    formatSubtitle,
     isDeletable,
   }: UndecidedItem) {
     const requestDeletion = () => setDecisionIdToDelete(decisionId);
@@ -31,7 +34,7 @@ export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
         key={decisionId}
         title={title}
         titleLineCount={2}
-        subtitle={subtitle}
+        subtitle={formatSubtitle()}
         onPress={() => navigation.navigate('Coaching', { decisionId })}
         {...(isDeletable && {
           onLongPress: requestDeletion,
@@ -46,7 +49,8 @@ export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
     <>
       <SectionLabel label="Still deciding" />
       <CardGroup>
-        {items.filter(item => !item.isIdle).map(renderRow)}
+        {activePage.visibleItems.map(renderRow)}
+        {activePage.showMoreRow}
         <ListRow
           icon="plus"
           title="New decision"
@@ -70,7 +74,8 @@ export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
             }
             onPress={() => setIsIdleListOpen(!isIdleListOpen)}
           />
-          {isIdleListOpen && idleItems.map(renderRow)}
+          {isIdleListOpen && idlePage.visibleItems.map(renderRow)}
+          {isIdleListOpen && idlePage.showMoreRow}
         </CardGroup>
       )}
       <DeleteDraftSheet
@@ -79,4 +84,22 @@ export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
       />
     </>
   );
+}
+
+/** The rows are in the footer of Home's list, which mounts all of them, so their number is limited. */
+function usePagination(items: UndecidedItem[]) {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const hiddenCount = items.length - visibleCount;
+  return {
+    visibleItems: items.slice(0, visibleCount),
+    showMoreRow: hiddenCount > 0 && (
+      <ListRow
+        icon="dots-horizontal"
+        title="Show more"
+        value={hiddenCount.toLocaleString()}
+        accessory={null}
+        onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+      />
+    ),
+  };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo } from 'react';
@@ -21,7 +22,8 @@ import { formatCount } from '../../utils/formatting';
 export type UndecidedItem = {
   decisionId: string;
   title: string;
-  subtitle: string;
+  /** A function, because date arithmetic is slow and only the first rows are shown. */
+  formatSubtitle(): string;
   lastActivityTime: number;
   isIdle: boolean;
   isDeletable: boolean;
@@ -30,12 +32,16 @@ export type UndecidedItem = {
 /** Returns drafts, reopened decisions and unsent first messages, most recently active first. */
 export function useUndecidedItems(): UndecidedItem[] {
   const decisions = useDecisions(isUndecided);
-  const unsentDrafts = useLocalState(({ values, records }) =>
-    listMessageDrafts(values).filter(
-      draft =>
-        !records.decisions.has(draft.decisionId) &&
-        normalizeText(draft.text) !== '',
-    ),
+  const isFocused = useIsFocused();
+  const unsentDrafts = useLocalState(
+    ({ values, records }) =>
+      listMessageDrafts(values).filter(
+        draft =>
+          !records.decisions.has(draft.decisionId) &&
+          normalizeText(draft.text) !== '',
+      ),
+    // Each keystroke of a first message changes its draft, on a screen above Home.
+    { isPaused: !isFocused },
   );
   const today = useClock(now => startOfDay(now).getTime());
   return useMemo(
@@ -52,7 +58,7 @@ function describeDecision(decision: Decision, today: number): UndecidedItem {
   return {
     decisionId: decision.id,
     title: decision.title,
-    subtitle: describeProgress(decision, today),
+    formatSubtitle: () => describeProgress(decision, today),
     lastActivityTime: getLastActivityTime(decision),
     isIdle: isIdle(decision, today),
     isDeletable: !wasEverLocked(decision),
@@ -77,7 +83,7 @@ function describeUnsentDraft(
   return {
     decisionId: draft.decisionId,
     title: normalizeText(draft.text),
-    subtitle: `Not sent yet · ${formatAge(draft.updatedAt, today)}`,
+    formatSubtitle: () => `Not sent yet · ${formatAge(draft.updatedAt, today)}`,
     lastActivityTime: Date.parse(draft.updatedAt),
     isIdle: false,
     isDeletable: true,

@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+import { buildLockedDecision, buildMessage } from '../../test/builders';
+import { buildHistory } from '../../test/historyBuilders';
+import { press, renderApp } from '../../test/renderApp';
+import { buildDecisionToTick } from './support';
+
+const METHODS = ['getAllKeys', 'getMany', 'setMany', 'removeMany'];
+
+const DATASETS = [
+  ['closed', count => buildHistory(count)],
+  [
+    'locked',
+    count => Array.from({ length: count }, () => buildLockedDecision()),
+  ],
+];
+
+/** Returns the arguments of each storage call that `action` causes, by method. */
+async function recordStorageCalls(decisions, action) {
+  const app = await renderApp({
+    decisions: [buildDecisionToTick(), ...decisions],
+    messages: decisions.map(({ id }) => buildMessage({ decisionId: id })),
+  });
+  const spies = METHODS.map(method => [
+    method,
+    jest.spyOn(app.services.keyValueStorage, method),
+  ]);
+  await action(app);
+  screen.unmount();
+  return Object.fromEntries(
+    spies.map(([method, spy]) => [method, spy.mock.calls.map(([arg]) => arg)]),
+  );
+}
+
+describe.each(DATASETS)('with 1,000 %s decisions', (_, buildDecisions) => {
+  const recordStart = () =>
+    recordStorageCalls(buildDecisions(999), app => app.restart());
+
+  test('a start reads the storage in one batch per 500 keys', async () => {
+    const { getAllKeys, getMany } = await recordStart();
+
+    expect(getAllKeys).toHaveLength(1);
+    expect(getMany).toHaveLength(3);
+  });
+
+  test('a start writes nothing', async () => {
+    expect(await recordStart()).toMatchObject({ setMany: [], removeMany: [] });
+  });
+
+  test('a tick and its sync access as many keys as with 10', async () => {
+    async function countKeys(decisionCount) {
+      const calls = await recordStorageCalls(
+        buildDecisions(decisionCount - 1),
+        () => press('Call Sam', 'checkbox'),
+      );
+      return METHODS.map(method =>
+        calls[method].map(keys => Object.keys(keys).length),
+      );
+    }
+    const expected = await countKeys(10);
+
+    expect(await countKeys(1000)).toEqual(expected);
+    expect(expected.flat()).not.toEqual([]);
+  });
+});
