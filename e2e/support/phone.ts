@@ -31,7 +31,7 @@ export function createPhone(page: Page) {
       .toContain('"token":"');
     await page.evaluate(
       request => environment.developmentApi.post(...request),
-      [path, body],
+      [path, body] as const,
     );
   }
 
@@ -40,7 +40,7 @@ export function createPhone(page: Page) {
     await page.waitForFunction('globalThis.environment');
     await page.evaluate(
       ([fake, state]) => environment.fakes[fake].state.setState(state),
-      [name, changes],
+      [name, changes] as const,
     );
   }
 
