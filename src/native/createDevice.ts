@@ -8,6 +8,7 @@ import {
 } from 'react-native-device-info';
 import { openSettings } from 'react-native-permissions';
 import type { Device } from '../services/Device';
+import { observeTimeZone } from './observeTimeZone';
 
 export function createDevice(): Device {
   return {
@@ -18,7 +19,7 @@ export function createDevice(): Device {
       systemVersion: getSystemVersion(),
       model: getModel(),
     }),
-    getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getTimeZone: observeTimeZone(),
     setAppearance: appearance =>
       Appearance.setColorScheme(
         appearance === 'system' ? 'unspecified' : appearance,
