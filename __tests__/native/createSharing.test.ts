@@ -49,6 +49,12 @@ test('deletes the previous export', async () => {
   expect(BlobUtil.fs.unlink).toHaveBeenCalledWith('/cache/exports');
 });
 
+test('deletes nothing when no file was shared', async () => {
+  BlobUtil.fs.unlink.mockClear();
+  await sharing.deleteSharedFile();
+  expect(BlobUtil.fs.unlink).not.toHaveBeenCalled();
+});
+
 test('shares text as a message', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await sharing.shareText('Raise the price');

@@ -11,6 +11,7 @@ export function createFakeSharing() {
   const sharing: Sharing = {
     shareText: async sharedText => state.setState({ sharedText }),
     shareFile: async sharedFile => state.setState({ sharedFile }),
+    deleteSharedFile: async () => state.setState({ sharedFile: null }),
     copyText: copiedText => state.setState({ copiedText }),
   };
   return { ...sharing, state };

@@ -47,9 +47,11 @@ export function ClientProvider({ children }: PropsWithChildren) {
       client?.session.status.subscribe(() => {
         if (client.session.status.get() === 'signedOut') {
           queryClient.clear();
+          // After a failure, the file stays in a cache directory, which the system clears.
+          services.sharing.deleteSharedFile().catch(() => {});
         }
       }),
-    [client, queryClient],
+    [client, queryClient, services],
   );
 
   return (

@@ -8,5 +8,7 @@ export type TextFile = {
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the copy that `shareFile` leaves on the device, if any. */
+  deleteSharedFile(): Promise<void>;
   copyText(text: string): void;
 }
