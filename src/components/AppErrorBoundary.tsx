@@ -5,6 +5,7 @@ import { createPublicApiClient } from '../api/publicApiClient';
 import { StorageOpenError } from '../auth/openClient';
 import { useServices } from '../context/ServicesContext';
 import { summarizeError } from '../domain/diagnostics';
+import { removeEntries } from '../storage/storageFormat';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ScrollScreen } from './Screen';
@@ -51,7 +52,7 @@ function StorageErrorState({ onRetry }: { onRetry(): void }) {
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function eraseStorage() {
-    await keyValueStorage.removeMany(await keyValueStorage.getAllKeys());
+    await removeEntries(keyValueStorage, await keyValueStorage.getAllKeys());
   }
 
   return isConfirming ? (

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { TONES, type Tone } from '../theme/colors';
 import { LAYOUT } from '../theme/layout';
@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+
+/** With large text the action wraps below, so that the message keeps this width. */
+const MIN_MESSAGE_WIDTH = 100;
 
 type BannerProps = {
   message: string;
@@ -23,6 +26,7 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { text, background } = TONES[tone];
+  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   useAnnouncement(message);
   return (
     <View
@@ -30,26 +34,28 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={18} color={text} />
-      <AppText
-        variant="small"
-        weight="medium"
-        color={text}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText
-            variant="small"
-            weight="semiBold"
-            color={text}
-            style={styles.actionLabel}
-          >
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.body}>
+        <AppText
+          variant="small"
+          weight="medium"
+          color={text}
+          style={[styles.message, { flexBasis }]}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText
+              variant="small"
+              weight="semiBold"
+              color={text}
+              style={styles.actionLabel}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -62,12 +68,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: 18,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: {
     minHeight: LAYOUT.minTargetSize,
     minWidth: LAYOUT.minTargetSize,
-    maxWidth: '40%',
-    alignItems: 'flex-end',
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },

@@ -2,6 +2,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useThemedStyles } from '../context/ThemeContext';
 import type { ColorName, Colors } from '../theme/colors';
 import { LAYOUT, createSurface } from '../theme/layout';
+import { getMaxFontScale } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -23,6 +24,7 @@ export type ButtonProps = {
   /** Blocks presses while the action runs. Say so in `label`, as in "Sending…". */
   isBusy?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -35,6 +37,7 @@ export function Button({
   isDisabled,
   isBusy,
   accessibilityLabel,
+  maxFontSizeMultiplier = getMaxFontScale('body'),
   style,
 }: ButtonProps) {
   const styles = useThemedStyles(createStyles);
@@ -60,6 +63,7 @@ export function Button({
         weight="semiBold"
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShort } from '../hooks/useIsShort';
 import { LAYOUT } from '../theme/layout';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -23,9 +24,11 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
+  const isShort = useIsShort();
   return (
-    <View style={styles.container}>
-      {icon ? <Icon name={icon} size={38} color="captionText" /> : picture}
+    <View style={[styles.container, isShort && styles.short]}>
+      {icon && !isShort && <Icon name={icon} size={38} color="captionText" />}
+      {picture}
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>
@@ -47,6 +50,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: LAYOUT.screenMargin,
     paddingVertical: 24,
   },
+  short: { paddingHorizontal: 0, paddingVertical: LAYOUT.gap },
   description: { maxWidth: 300 },
-  action: { marginTop: 10 },
+  action: { minWidth: 140, marginTop: 10 },
 });

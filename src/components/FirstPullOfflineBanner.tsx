@@ -5,7 +5,7 @@ import { Banner } from './Banner';
 export function FirstPullOfflineBanner() {
   return useIsOnline() ? null : (
     <Banner
-      icon="wifi-off"
+      icon="cloud-off-outline"
       message="Offline: your record will load once you're connected."
     />
   );

@@ -40,30 +40,27 @@ export function ListRow({
           color={isDestructive ? 'errorText' : 'captionText'}
         />
       )}
-      <View style={styles.texts}>
-        <AppText
-          weight={subtitle ? 'medium' : 'regular'}
-          color={isDestructive ? 'errorText' : 'text'}
-          numberOfLines={titleLineCount}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText
+            weight={subtitle ? 'medium' : 'regular'}
+            color={isDestructive ? 'errorText' : 'text'}
+            numberOfLines={titleLineCount}
+          >
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="captionText">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
           <AppText variant="caption" color="captionText">
-            {subtitle}
+            {value}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText
-          variant="caption"
-          color="captionText"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
       {accessory === undefined ? chevron : accessory}
     </>
   );
@@ -84,6 +81,13 @@ const styles = StyleSheet.create({
     gap: LAYOUT.gap,
     paddingVertical: 9,
   },
-  texts: { flex: 1 },
-  value: { maxWidth: '32%' },
+  // The value moves below the title when they do not fit side by side.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,14 +5,18 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { type PropsWithChildren, useContext, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../context/ThemeContext';
+import { useBackPress } from '../hooks/useBackPress';
 import type { Colors } from '../theme/colors';
 import { CONTENT_COLUMN, LAYOUT } from '../theme/layout';
 import { AppText } from './AppText';
 import { useBottomInset } from './Screen';
+import { useModalAccessibility } from './SheetProvider';
+import { hideCurrentToast } from './toastStore';
 
 export type SheetProps = PropsWithChildren<{
   isOpen: boolean;
@@ -36,12 +40,15 @@ export function Sheet({
   const styles = useThemedStyles(createStyles);
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();
+      // A toast would cover the sheet's buttons.
+      hideCurrentToast();
       isPresentedRef.current = true;
       modalRef.current?.present();
     } else if (isPresentedRef.current) {
@@ -50,19 +57,14 @@ export function Sheet({
     }
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useBackPress(isOpen, onClose);
+  useModalAccessibility(isOpen);
+
+  // A pressed reminder or toast can open another screen, which the sheet would cover.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
 
   function handleDismiss() {
     isPresentedRef.current = false;

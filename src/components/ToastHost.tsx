@@ -5,7 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useThemedStyles } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Colors } from '../theme/colors';
-import { CONTENT_COLUMN, LAYOUT } from '../theme/layout';
+import { CONTENT_COLUMN, FLOATING_SHADOW, LAYOUT } from '../theme/layout';
 import { AppText } from './AppText';
 import { useBottomInset } from './Screen';
 import { TOAST_DURATION_MS, hideToast, useToastStore } from './toastStore';
@@ -68,15 +68,19 @@ function createStyles(colors: Colors) {
       position: 'absolute',
       pointerEvents: 'box-none',
     },
+    // As wide as its text, so that it does not look like a screen's main button.
     toast: {
+      ...FLOATING_SHADOW,
+      maxWidth: '100%',
+      alignSelf: 'center',
       flexDirection: 'row',
       alignItems: 'center',
-      gap: LAYOUT.gap,
+      gap: 20,
       paddingHorizontal: 18,
       borderRadius: LAYOUT.cardRadius,
       backgroundColor: colors.messageBackground,
     },
-    message: { flex: 1, paddingVertical: 14 },
+    message: { flexShrink: 1, minWidth: 0, paddingVertical: 12 },
     action: {
       minHeight: LAYOUT.minTargetSize,
       minWidth: LAYOUT.minTargetSize,

@@ -17,6 +17,10 @@ export function showToast(toast: Toast): () => void {
   return () => hideToast(toast);
 }
 
+export function hideCurrentToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
 export function hideToast(toast: Toast): void {
   useToastStore.setState(state =>
     state.toast === toast ? { toast: null } : state,

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
@@ -6,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
+import { SheetProvider } from '../components/SheetProvider';
 import { ToastHost } from '../components/ToastHost';
 import { useTheme } from '../context/ThemeContext';
 import { Lifecycles } from '../lifecycles/Lifecycles';
@@ -28,9 +28,9 @@ export function AppNavigation() {
       documentTitle={{ enabled: false }}
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetProvider>
       <ToastHost />
       <Lifecycles />
     </NavigationContainer>

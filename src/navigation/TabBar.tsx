@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
+import { EdgeFade } from '../components/EdgeFade';
 import { Icon, type IconName } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { useBottomInset } from '../components/Screen';
@@ -14,13 +15,18 @@ import {
   LAYOUT,
   createSurface,
 } from '../theme/layout';
-import { BottomFade } from './BottomFade';
 import type { TabParamList } from './types';
 
-const TABS: Record<keyof TabParamList, { label: string; icon: IconName }> = {
+// iOS has no trait for a tab, and VoiceOver would read it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+/** `name` replaces a shortened `label` for screen readers. */
+type Tab = { label: string; name?: string; icon: IconName };
+
+const TABS: Record<keyof TabParamList, Tab> = {
   Home: { label: 'Home', icon: 'home-variant-outline' },
   History: { label: 'Record', icon: 'book-open-blank-variant-outline' },
-  DecisionType: { label: 'Type', icon: 'dots-grid' },
+  DecisionType: { label: 'Type', name: 'Decision type', icon: 'dots-grid' },
 };
 
 /** A floating capsule of tabs, with "New decision" beside it. */
@@ -30,17 +36,22 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const startDecision = useStartDecision();
   return (
     <>
-      <BottomFade height={bottom + LAYOUT.tabBarHeight + LAYOUT.screenMargin} />
+      <EdgeFade
+        edge="bottom"
+        height={bottom + LAYOUT.tabBarHeight + LAYOUT.screenMargin}
+      />
       <View style={[styles.bar, { bottom }]}>
         <View role="tablist" style={styles.capsule}>
           {state.routes.map((route, index) => {
-            const { label, icon } = TABS[route.name as keyof TabParamList];
+            const { label, name, icon } =
+              TABS[route.name as keyof TabParamList];
             const isSelected = index === state.index;
             const color = isSelected ? 'text' : 'captionText';
             return (
               <Touchable
                 key={route.key}
-                role="tab"
+                role={TAB_ROLE}
+                aria-label={name ?? label}
                 aria-selected={isSelected}
                 style={[styles.tab, isSelected && styles.selectedTab]}
                 onPress={() => {

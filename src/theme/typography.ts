@@ -40,5 +40,9 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Large type grows less with the system text size, as the platforms' own titles do. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return TEXT_STYLES[variant].fontSize >= TEXT_STYLES.title.fontSize ? 1.4 : 2;
+  const { fontSize } = TEXT_STYLES[variant];
+  if (fontSize >= TEXT_STYLES.title.fontSize) {
+    return 1.4;
+  }
+  return variant === 'heading' ? 1.7 : 2;
 }

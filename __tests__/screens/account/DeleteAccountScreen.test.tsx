@@ -30,7 +30,7 @@ test('says that the subscription continues, and links to the store', async () =>
 
   await press(/Manage subscription/, 'link');
 
-  expect(screen.getByText(/does not cancel a Pro/)).toBeOnTheScreen();
+  expect(screen.getByText(/doesn't cancel a Pro/)).toBeOnTheScreen();
   expect(services.device.state.getState().openedUrl).toBe(
     services.billing.managementUrl,
   );

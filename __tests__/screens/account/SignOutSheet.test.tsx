@@ -54,5 +54,5 @@ test('reports a failed wipe and stays signed in', async () => {
   await press('Sign out');
 
   expect(screen.getByText('Sign out?')).toBeOnTheScreen();
-  expect(screen.getAllByText(/Couldn't save to this phone/)).not.toEqual([]);
+  expect(screen.getAllByText(/Couldn't save on this phone/)).not.toEqual([]);
 });

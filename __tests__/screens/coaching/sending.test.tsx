@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { LINKED_USER } from '../../../test/accountHelpers';
 import {
   MESSAGES_ROUTE,
   getMessageField,
@@ -232,6 +233,27 @@ describe('a failed send', () => {
     expect(screen.getByRole('button', { name: /Subscribe/ })).toBeOnTheScreen();
     await press('Close');
     expect(getMessageField()).toHaveDisplayValue(TEXT);
+  });
+
+  test('with 402 stops asking for Pro after a purchase', async () => {
+    const { server } = await renderNewSession();
+    server.data.updateUser({ decisionsStarted: 3 });
+    await sendMessage(TEXT);
+
+    await press('Subscribe');
+
+    expect(
+      screen.getByText('Not sent. Your message is saved.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('with a refused token asks a linked user to sign in', async () => {
+    const { server } = await renderNewSession({ user: LINKED_USER });
+    server.refuse(MESSAGES_ROUTE, 401, 'invalid_token');
+
+    await sendMessage(TEXT);
+
+    expect(screen.getByText(/Sign in again in Settings/)).toBeOnTheScreen();
   });
 
   test('with 404 says that the decision was deleted and keeps the text', async () => {

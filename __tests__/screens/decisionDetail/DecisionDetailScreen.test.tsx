@@ -13,7 +13,7 @@ import type { Decision } from '../../../src/types/records';
 
 async function renderFromRecord(decision: Decision) {
   await renderApp({ decisions: [decision] });
-  await press('Record', 'tab');
+  await press('Record');
   await openDecision(decision);
 }
 

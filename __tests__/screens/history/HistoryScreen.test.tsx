@@ -17,7 +17,7 @@ import { renderDuringFirstPull } from '../../../test/renderDuringFirstPull';
 
 async function renderHistory(decisions, options) {
   const app = await renderApp({ decisions, ...options });
-  await press('Record', 'tab');
+  await press('Record');
   return app;
 }
 
@@ -55,7 +55,7 @@ describe('without a closed or reopened decision', () => {
 
     await press('See open decisions');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Home' })).toBeSelected();
   });
 });
 
@@ -117,7 +117,7 @@ describe('statistics', () => {
     const computeStatistics = jest.spyOn(statistics, 'computeStatistics');
     const tasks = [buildTask({ title: 'Call Sam' })];
     await renderHistory([...buildHistory(2), buildLockedDecision({ tasks })]);
-    await press('Home', 'tab');
+    await press('Home');
 
     await press('Call Sam', 'checkbox');
 
@@ -243,7 +243,7 @@ describe('during the first pull', () => {
   test('shows a skeleton instead of partial statistics', async () => {
     await renderDuringFirstPull(buildHistory(2));
 
-    await press('Record', 'tab');
+    await press('Record');
 
     expect(screen.getByLabelText('Loading your record')).toBeOnTheScreen();
     expect(screen.queryByText('100%')).toBeNull();
@@ -251,7 +251,7 @@ describe('during the first pull', () => {
 
   test('says that loading needs a connection', async () => {
     const { setOnline } = await renderDuringFirstPull(buildHistory(2));
-    await press('Record', 'tab');
+    await press('Record');
 
     await setOnline(false);
 

@@ -23,6 +23,14 @@ describe('a linked user whose token is refused', () => {
     expect(screen.getByDisplayValue(EMAIL)).toHaveProp('readOnly', true);
   });
 
+  test('is offered an export first', async () => {
+    await renderRefusedUser();
+
+    await press('Export my data');
+
+    expect(screen.getByText('Markdown journal')).toBeOnTheScreen();
+  });
+
   test('syncs the queued change after the new code', async () => {
     const { server } = await renderRefusedUser();
 

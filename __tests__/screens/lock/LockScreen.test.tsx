@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildLockedDecision, getDateIn } from '../../../test/builders';
+import { buildConversation } from '../../../test/coaching';
 import { buildReadyDraft } from '../../../test/decisionBuilders';
 import {
   holdLock,
   openLock,
   performAccessibilityAction,
+  renderDecision,
   renderLock,
 } from '../../../test/decisionSteps';
 import { advanceTime, press, settle, typeText } from '../../../test/renderApp';
@@ -56,6 +58,14 @@ test('locks nothing when the hold is released early', async () => {
   await advanceTime(2000);
 
   expect(getServerDecision().status).toBe('draft');
+});
+
+test('asks for a hold after an early release', async () => {
+  await renderLock(buildReadyDraft());
+
+  await holdLock(200);
+
+  expect(screen.getByText('Hold to lock')).toBeOnTheScreen();
 });
 
 test('returns to Home from Decision detail after the lock', async () => {
@@ -195,4 +205,29 @@ test('says so when another device has locked the decision', async () => {
   await setOnline(true);
 
   expect(screen.getByText('Already locked')).toBeOnTheScreen();
+});
+
+test('keeps the typed text when another device has locked the decision', async () => {
+  const decision = buildReadyDraft();
+  const { server, services } = await renderLock(decision);
+  await typeText('Because', 'Costs doubled');
+
+  server.data.putDecision(buildLockedDecision({ id: decision.id }));
+  await press('Copy unsaved text');
+
+  expect(services.sharing.state.getState().copiedText).toBe('Costs doubled');
+});
+
+test('shows the text that was left in the composer in the conversation', async () => {
+  const decision = buildReadyDraft();
+  await renderDecision(decision, {
+    messages: buildConversation(decision.id, 2),
+  });
+  await typeText('Message', 'One more thought');
+  await press('Ready to lock');
+  await holdLock();
+
+  await press('Conversation');
+
+  expect(screen.getByText('One more thought')).toBeOnTheScreen();
 });

@@ -45,5 +45,5 @@ test('reports a failed write and stays on Onboarding', async () => {
   swipeToSecondPanel();
   await press('Start');
 
-  expect(screen.getByText(/Couldn't save to this phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/Couldn't save on this phone/)).toBeOnTheScreen();
 });

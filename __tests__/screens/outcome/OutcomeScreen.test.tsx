@@ -50,7 +50,7 @@ test('closes the decision and leads to Record', async () => {
     status: 'closed',
     outcome: { result: 'not_done', value: 2, note: 'Ran out of time' },
   });
-  expect(screen.getByRole('tab', { name: 'Record' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Record' })).toBeSelected();
 });
 
 test('sends one close when Save is pressed twice', async () => {
@@ -110,4 +110,14 @@ test('says so when another device has closed the decision', async () => {
   await setOnline(true);
 
   expect(screen.getByText('Already closed')).toBeOnTheScreen();
+});
+
+test('keeps the note when another device has closed the decision', async () => {
+  const { server, services, getServerDecision } = await renderOutcome();
+  await typeText('Note', 'It went well');
+
+  server.data.putDecision(buildClosedDecision({ id: getServerDecision().id }));
+  await press('Copy unsaved text');
+
+  expect(services.sharing.state.getState().copiedText).toBe('It went well');
 });

@@ -1,11 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { deleteAccount } from '../../auth/accountActions';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, CardGroup } from '../../components/Card';
 import { StackHeader } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScrollScreen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/toastStore';
@@ -17,7 +19,6 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useSessionStatus } from '../../hooks/useSessionStatus';
 import { ExportRow } from '../settings/ExportRow';
 import { describeError } from './errorMessages';
-import { OfflineBanner } from './OfflineBanner';
 import { ScreenIntro } from './ScreenIntro';
 import { SignInRequiredCard } from './SignInRequiredCard';
 
@@ -43,6 +44,22 @@ export function DeleteAccountScreen() {
       {isOnline && deletion.error && (
         <Banner tone="error" message={describeError(deletion.error)} />
       )}
+      <Card style={styles.field}>
+        <TextField
+          label={`Type ${CONFIRMATION_WORD} to confirm`}
+          value={confirmation}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+          hint={
+            confirmation === confirmation.toUpperCase()
+              ? null
+              : 'Use capital letters.'
+          }
+          onChangeText={setConfirmation}
+        />
+      </Card>
       <Button
         label={deletion.isPending ? 'Deleting…' : 'Delete everything'}
         variant="destructive"
@@ -57,11 +74,11 @@ export function DeleteAccountScreen() {
     <ScrollScreen header={<StackHeader />} footer={isActive && footer}>
       <ScreenIntro title="Delete account and data">
         Your decisions, conversations, tasks and outcomes are erased from our
-        server and from every phone you use. This cannot be undone.
+        server and from every phone you use. This can't be undone.
       </ScreenIntro>
       <Banner
         icon="information-outline"
-        message="This does not cancel a Pro subscription. The store keeps billing until you cancel there."
+        message="This doesn't cancel a Pro subscription. The store keeps billing until you cancel there."
       />
       <CardGroup>
         <ListRow
@@ -72,26 +89,11 @@ export function DeleteAccountScreen() {
         />
         <ExportRow />
       </CardGroup>
-      {isActive ? (
-        <Card>
-          <TextField
-            label={`Type ${CONFIRMATION_WORD} to confirm`}
-            value={confirmation}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="done"
-            hint={
-              confirmation === confirmation.toUpperCase()
-                ? null
-                : 'Use capital letters.'
-            }
-            onChangeText={setConfirmation}
-          />
-        </Card>
-      ) : (
-        <SignInRequiredCard />
-      )}
+      {!isActive && <SignInRequiredCard />}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { paddingVertical: 10 },
+});

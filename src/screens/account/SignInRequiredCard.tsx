@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { useUser } from '../../hooks/useRecords';
 import { ExportSheet } from '../settings/ExportSheet';
 import { PromptCard } from './PromptCard';
@@ -17,26 +17,37 @@ export function SignInRequiredCard() {
   return (
     <PromptCard
       title="Sign in again to sync"
-      description={`Confirm ${email} with a new code. Everything on this phone is kept, and syncs once you are back in.`}
+      description={`Confirm ${email} with a new code. Your drafts and unsynced changes are kept, and sync once you're back in.`}
     >
       <Button label="Get a new code" isCompact onPress={openSignIn} />
+      <ExportButton variant="secondary" />
     </PromptCard>
   );
 }
 
+function ExportButton({ variant }: Pick<ButtonProps, 'variant'>) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label="Export my data"
+        variant={variant}
+        isCompact
+        onPress={() => setIsOpen(true)}
+      />
+      <ExportSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
 function LostIdentityCard({ onSignIn }: { onSignIn(): void }) {
-  const [openSheet, setOpenSheet] = useState<'export' | 'reset' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <PromptCard
       title="This phone lost its account"
       description="Your decisions are still here, but they no longer sync. Export them first: signing in replaces them with the record of that e-mail address."
     >
-      <Button
-        label="Export my data"
-        isCompact
-        onPress={() => setOpenSheet('export')}
-      />
+      <ExportButton variant="primary" />
       <Button
         label="Sign in with e-mail"
         variant="secondary"
@@ -47,12 +58,12 @@ function LostIdentityCard({ onSignIn }: { onSignIn(): void }) {
         label="Start fresh"
         variant="plain"
         isCompact
-        onPress={() => setOpenSheet('reset')}
+        onPress={() => setIsConfirming(true)}
       />
-      <ExportSheet isOpen={openSheet === 'export'} onClose={closeSheet} />
+
       <SignOutSheet
-        isOpen={openSheet === 'reset'}
-        onClose={closeSheet}
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
         title="Start fresh?"
         description="Every decision on this phone is erased for good. Export your data first if you want to keep it."
         confirmLabel="Erase and start fresh"

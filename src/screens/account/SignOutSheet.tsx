@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import type { SheetProps } from '../../components/Sheet';
 import { useClient } from '../../context/ClientContext';
+import { isUserChange } from '../../domain/rejection';
 import { normalizeText } from '../../domain/text';
 import { useLocalState } from '../../hooks/useLocalState';
 import type { LocalState } from '../../storage/localDatabase';
@@ -21,7 +22,7 @@ function describeUnsavedWork({
   rejections,
   values,
 }: LocalState): string {
-  const changes = outbox.filter(mutation => 'decisionId' in mutation);
+  const changes = outbox.filter(isUserChange);
   const drafts = listMessageDrafts(values).filter(({ text }) =>
     normalizeText(text),
   );

@@ -16,7 +16,7 @@ const MESSAGES: Record<string, string> = {
 /** Returns what to tell the user about a failed account action. */
 export function describeError(error: Error): string {
   if (!(error instanceof ApiError)) {
-    return "Couldn't save to this phone. Free up some space and try again.";
+    return "Couldn't save on this phone. Free up some space, then try again.";
   }
   if (error.status === 429) {
     const wait = formatWait(error.retryAfterSeconds ?? 60);

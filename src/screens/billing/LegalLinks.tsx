@@ -10,9 +10,7 @@ export function LegalLinks() {
       </AppText>
       <View style={styles.links}>
         <TextLink label="Terms" url="/terms" />
-        <AppText aria-hidden variant="caption" color="captionText">
-          ·
-        </AppText>
+
         <TextLink label="Privacy" url="/privacy" />
       </View>
     </View>
@@ -25,7 +23,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
+    gap: 12,
     marginTop: -10,
   },
 });

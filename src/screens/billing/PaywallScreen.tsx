@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -9,6 +9,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
 import { useBillingQueries } from '../../hooks/useBillingQueries';
 import { useHasPro } from '../../hooks/useHasPro';
+import { useIsShort } from '../../hooks/useIsShort';
 import type { ScreenProps } from '../../navigation/types';
 import { LegalLinks } from './LegalLinks';
 import { PriceCard } from './PriceCard';
@@ -19,14 +20,12 @@ import { usePurchaseFlow } from './usePurchaseFlow';
 // "New decision" has checked just before it opens the paywall; a 402 has not.
 const ENTITLEMENT_STALE_TIME_MS = 5000;
 
-// Below this height, measured at the default text size, a pinned offer would hide the benefits.
-const MIN_HEIGHT_FOR_PINNED_OFFER = 640;
-
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { next } = route.params;
   const isPro = useHasPro();
-  const { height, fontScale } = useWindowDimensions();
-  const isOfferPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_OFFER;
+  // On a short screen, a pinned offer would hide the benefits.
+  const isOfferPinned = !useIsShort();
+  const offer = <Offer flow={usePurchaseFlow()} />;
 
   useEffect(() => {
     if (isPro && next === 'newDecision') {
@@ -39,18 +38,19 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   return (
     <ScrollScreen
       header={<StackHeader isModal />}
-      footer={isOfferPinned && <Offer />}
+      footer={isOfferPinned && offer}
     >
-      <ProBenefits>{!isOfferPinned && <Offer />}</ProBenefits>
+      <ProBenefits>{!isOfferPinned && offer}</ProBenefits>
     </ScrollScreen>
   );
 }
 
-function Offer() {
+/** `flow` comes from the screen, so that a purchase continues when a rotation moves the offer. */
+function Offer({ flow }: { flow: ReturnType<typeof usePurchaseFlow> }) {
   const { billing } = useServices();
   const { entitlementQuery } = useBillingQueries();
   const { notice, runningAction, isBlocked, hasUnverifiedPurchase, runAction } =
-    usePurchaseFlow();
+    flow;
   const price = useQuery({
     queryKey: ['price'],
     queryFn: () => billing.getPrice(),

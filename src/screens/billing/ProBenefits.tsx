@@ -6,6 +6,7 @@ import { FeatureRow } from '../../components/FeatureRow';
 import { isClosed } from '../../domain/decision';
 import { MIN_CLOSED_COUNT } from '../../domain/decisionType';
 import { getRemainingQuota } from '../../domain/quota';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useDecisions, useUser } from '../../hooks/useRecords';
 import type { User } from '../../types/records';
 import { formatCount } from '../../utils/formatting';
@@ -24,10 +25,11 @@ function describeQuota(user: User | null): string {
 /** `children` go between the headline and the list of benefits. */
 export function ProBenefits({ children }: PropsWithChildren) {
   const user = useUser();
+  const isShort = useIsShort();
   const missingCount = MIN_CLOSED_COUNT - useDecisions(isClosed).length;
   return (
     <View style={styles.benefits}>
-      <AppMark size={56} />
+      {!isShort && <AppMark size={56} />}
       <AppText role="heading" variant="display">
         Keep deciding{'\n'}with Pro.
       </AppText>

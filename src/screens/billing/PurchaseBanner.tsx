@@ -19,7 +19,7 @@ const BANNERS: Record<PurchaseNotice, ComponentProps<typeof Banner>> = {
   cancelled: {
     tone: 'neutral',
     icon: 'information-outline',
-    message: 'Purchase cancelled. You were not charged.',
+    message: "Purchase cancelled. You weren't charged.",
   },
   purchaseFailed: {
     tone: 'error',

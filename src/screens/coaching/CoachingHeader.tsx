@@ -63,6 +63,7 @@ export function CoachingHeader({
           icon="lock-outline"
           variant={decision?.isReady ? 'primary' : 'secondary'}
           isCompact
+          maxFontSizeMultiplier={1.3}
           style={styles.lockButton}
           onPress={() => navigation.navigate('Lock', { decisionId })}
         />

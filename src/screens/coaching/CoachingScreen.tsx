@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Banner } from '../../components/Banner';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen, useBottomInset } from '../../components/Screen';
 import {
   type ConversationItem,
@@ -79,12 +79,7 @@ function CoachingSession({ decisionId }: { decisionId: string }) {
         style={styles.body}
       >
         <View style={styles.notices}>
-          {!isOnline && !endReason && (
-            <Banner
-              icon="wifi-off"
-              message="Offline: coaching needs a connection."
-            />
-          )}
+          {!isOnline && !endReason && <OfflineBanner action="coaching" />}
           {decision?.summary && (
             <SummaryCard
               summary={decision.summary}

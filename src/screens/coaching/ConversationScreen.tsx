@@ -2,10 +2,14 @@ import { FlatList } from 'react-native';
 import { StackHeader } from '../../components/Header';
 import { MissingDecisionScreen } from '../../components/MissingDecisionScreen';
 import { Screen, useScrollContentStyle } from '../../components/Screen';
+import { UnsentTextCard } from '../../components/UnsentTextCard';
+import { useClient } from '../../context/ClientContext';
 import { listConversationItems } from '../../domain/conversation';
 import { useConversation } from '../../hooks/useConversation';
+import { useLocalState } from '../../hooks/useLocalState';
 import { useDecision } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/types';
+import { getDraft } from './draftStorage';
 import { ConversationPlaceholder } from './thread/ConversationPlaceholder';
 import { ConversationRow } from './thread/ConversationRow';
 import { useMessageActions } from './thread/useMessageActions';
@@ -15,6 +19,8 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const { decisionId } = route.params;
   const decision = useDecision(decisionId);
   const conversation = useConversation(decisionId);
+  const { database } = useClient();
+  const unsentText = useLocalState(() => getDraft(database, decisionId).text);
   const contentStyle = useScrollContentStyle();
   const { selectMessage, actionsSheet } = useMessageActions();
   if (!decision) {
@@ -28,6 +34,9 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
           renderItem={({ item }) => (
             <ConversationRow item={item} onSelect={selectMessage} />
           )}
+          ListFooterComponent={
+            <UnsentTextCard name="unsent message" text={unsentText} />
+          }
           contentContainerStyle={contentStyle}
         />
       ) : (

@@ -54,7 +54,7 @@ export function StarterPrompt({ decisionId, onChoose }: StarterPromptProps) {
         What have you been putting off?
       </AppText>
       <AppText color="secondaryText">
-        Say it the way you would to a friend. Messy is fine.
+        {'Say it the way you would to a friend.\nMessy is fine.'}
       </AppText>
       {!hasOwnText && (
         <View style={styles.chips}>

@@ -11,13 +11,12 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useIsShort } from '../../hooks/useIsShort';
 import { LAYOUT } from '../../theme/layout';
 import type { Summary } from '../../types/records';
 import { formatCount } from '../../utils/formatting';
 
 const MAX_HEIGHT_RATIO = 0.3;
-/** Below this height, at the default text size, an open card would crowd out the thread. */
-const MIN_TALL_WINDOW_HEIGHT = 640;
 const LABEL_WIDTH = 64;
 
 type SummaryCardProps = { summary: Summary; isReady: boolean };
@@ -27,9 +26,10 @@ export function SummaryCard({ summary, isReady }: SummaryCardProps) {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [isOpenedByUser, setIsOpenedByUser] = useState<boolean | null>(null);
-  const isWindowTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  // On a short screen, an open card would crowd out the thread.
+  const isShort = useIsShort();
   const isExpanded =
-    (isOpenedByUser ?? (isReady && isWindowTall)) && !isKeyboardVisible;
+    (isOpenedByUser ?? (isReady && !isShort)) && !isKeyboardVisible;
   const { options, criteria, preferredOption, contingencyPlan } = summary;
   const rows = [
     { label: 'Options', value: options.join(' · ') },
@@ -37,7 +37,7 @@ export function SummaryCard({ summary, isReady }: SummaryCardProps) {
     { label: 'Leaning', value: preferredOption, isEmphasized: true },
     { label: 'If it gets hard', value: contingencyPlan },
   ].filter(row => row.value);
-  if (rows.length === 0 || (isKeyboardVisible && !isWindowTall)) {
+  if (rows.length === 0 || (isKeyboardVisible && isShort)) {
     return null;
   }
 
@@ -53,13 +53,14 @@ export function SummaryCard({ summary, isReady }: SummaryCardProps) {
         onPress={toggleExpansion}
         style={styles.header}
       >
-        <AppText variant="small" weight="semiBold">
+        <AppText variant="small" weight="semiBold" maxFontSizeMultiplier={1.4}>
           Where you stand
         </AppText>
         <AppText
           variant="caption"
           color="captionText"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
           style={styles.value}
         >
           {!isExpanded && options.length > 0

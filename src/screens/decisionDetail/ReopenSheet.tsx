@@ -13,6 +13,7 @@ import {
   getTextError,
   normalizeText,
 } from '../../domain/text';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useResetToDecision } from '../../hooks/useResetToDecision';
 import { useSubmission } from '../../hooks/useSubmission';
@@ -30,6 +31,7 @@ type ReopenSheetProps = {
 
 export function ReopenSheet({ decision, isOpen, onClose }: ReopenSheetProps) {
   const styles = useThemedStyles(createStyles);
+  const isShort = useIsShort();
   const resetToDecision = useResetToDecision(decision.id);
   // Above a keyboard there is room only for the field and its buttons.
   const isQuotationShown = useKeyboardState(state => !state.isVisible);
@@ -48,7 +50,7 @@ export function ReopenSheet({ decision, isOpen, onClose }: ReopenSheetProps) {
         <View style={styles.quotation}>
           <AppText
             variant="heading"
-            numberOfLines={4}
+            numberOfLines={isShort ? 2 : 4}
             style={styles.quotedText}
           >
             {decision.reasoning || decision.chosenOption}
@@ -81,7 +83,7 @@ function ReopenForm({ decision, onCancel, onReopened }: ReopenFormProps) {
   const missingCount = TEXT_LIMITS.reopenReason.min - countCharacters(reason);
   const isErrorShown = !isSubmitted && (hasAttempted || missingCount <= 0);
 
-  async function reopen() {
+  async function reopenDecision() {
     setHasAttempted(true);
     if (error) {
       return;
@@ -118,7 +120,7 @@ function ReopenForm({ decision, onCancel, onReopened }: ReopenFormProps) {
         />
       </Card>
       <Button label="Keep it locked" onPress={onCancel} />
-      <Button label="Reopen" variant="secondary" onPress={reopen} />
+      <Button label="Reopen" variant="secondary" onPress={reopenDecision} />
     </>
   );
 }

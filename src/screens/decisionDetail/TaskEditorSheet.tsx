@@ -86,7 +86,7 @@ function TaskForm({
       : submit({ type: 'createTask', taskId: createUuid(), ...fields });
   }
 
-  async function save() {
+  async function saveTask() {
     setHasAttempted(true);
     const title = normalizeText(text);
     if (!error && (title === task?.title || (await submitTitle(title)))) {
@@ -109,7 +109,7 @@ function TaskForm({
           returnKeyType="done"
           value={text}
           onChangeText={setDraft}
-          onSubmitEditing={save}
+          onSubmitEditing={saveTask}
           error={!isSubmitted && (hasAttempted || text.trim()) ? error : null}
           hint={
             task && isDraftRestored ? 'This change is not saved yet.' : null
@@ -117,7 +117,7 @@ function TaskForm({
           style={styles.input}
         />
       </Card>
-      <Button label={task ? 'Save' : 'Add task'} onPress={save} />
+      <Button label={task ? 'Save' : 'Add task'} onPress={saveTask} />
       {task && (
         <Button
           label="Delete task"

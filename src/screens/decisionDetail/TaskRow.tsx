@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Card';
-import { CHECK_RING_SIZE, CheckRing } from '../../components/CheckRing';
+import { CheckRing } from '../../components/CheckRing';
 import { showToast } from '../../components/toastStore';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
@@ -18,6 +18,8 @@ import type { Decision, Task } from '../../types/records';
 import { ScheduleControl } from '../schedule/ScheduleControl';
 
 export const DRAG_DELAY_MS = 350;
+/** A longer title takes the row's full width, with Schedule below it. */
+const MAX_INLINE_TITLE_LENGTH = 60;
 
 type TaskRowProps = {
   task: Task;
@@ -41,12 +43,12 @@ export function TaskRow({
   const setTaskDone = useSetTaskDone();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
-  const isNarrow = useIsNarrow();
+  const isCrowded =
+    useIsNarrow() || task.title.length > MAX_INLINE_TITLE_LENGTH;
+  const isStacked = isCrowded && task.scheduledAt === null;
   const schedule = useClock(now =>
     task.done ? null : formatTaskSchedule(task, now),
   );
-
-  const scheduleControl = <ScheduleControl task={task} decision={decision} />;
 
   const actions = [
     index > 0 && { label: 'Move up', run: () => onMove(index - 1) },
@@ -78,37 +80,42 @@ export function TaskRow({
         >
           <CheckRing isChecked={task.done} />
         </Touchable>
-        <Touchable
-          aria-label={[`Edit ${task.title}`, schedule]
-            .filter(Boolean)
-            .join(', ')}
-          accessibilityActions={actions.map(({ label }) => ({
-            name: label,
-            label,
-          }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ label }) => label === nativeEvent.actionName)?.run()
-          }
-          onPress={onEdit}
-          delayLongPress={DRAG_DELAY_MS}
-          onLongPress={() => {
-            haptics.trigger('impact');
-            startDrag();
-          }}
-          style={styles.texts}
-        >
-          <TaskTitle task={task} />
-          {schedule !== null && (
-            <AppText variant="caption" color="captionText">
-              {schedule}
-            </AppText>
+        <View style={[styles.body, !isStacked && styles.row]}>
+          <Touchable
+            aria-label={[`Edit ${task.title}`, schedule]
+              .filter(Boolean)
+              .join(', ')}
+            accessibilityActions={actions.map(({ label }) => ({
+              name: label,
+              label,
+            }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              actions
+                .find(({ label }) => label === nativeEvent.actionName)
+                ?.run()
+            }
+            onPress={onEdit}
+            delayLongPress={DRAG_DELAY_MS}
+            onLongPress={() => {
+              haptics.trigger('impact');
+              startDrag();
+            }}
+            style={[styles.texts, !isStacked && styles.body]}
+          >
+            <TaskTitle task={task} />
+            {schedule !== null && (
+              <AppText variant="caption" color="captionText">
+                {schedule}
+              </AppText>
+            )}
+          </Touchable>
+          {!task.done && (
+            <View style={isStacked && styles.secondLine}>
+              <ScheduleControl task={task} decision={decision} />
+            </View>
           )}
-        </Touchable>
-        {!isNarrow && scheduleControl}
+        </View>
       </View>
-      {isNarrow && !task.done && (
-        <View style={styles.secondLine}>{scheduleControl}</View>
-      )}
       <Divider />
     </View>
   );
@@ -140,8 +147,8 @@ function createStyles(colors: Colors) {
       paddingLeft: LAYOUT.cardPadding,
       paddingRight: LAYOUT.gap,
     },
+    body: { flex: 1 },
     texts: {
-      flex: 1,
       minHeight: LAYOUT.rowHeight,
       justifyContent: 'center',
       paddingVertical: 9,
@@ -150,7 +157,7 @@ function createStyles(colors: Colors) {
     secondLine: {
       alignItems: 'flex-start',
       marginTop: -12,
-      marginLeft: CHECK_RING_SIZE + LAYOUT.gap,
+
       paddingBottom: 4,
       pointerEvents: 'box-none',
     },

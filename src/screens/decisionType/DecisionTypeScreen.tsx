@@ -18,7 +18,7 @@ import { useClock } from '../../hooks/useClock';
 import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
 import { useLocalState } from '../../hooks/useLocalState';
 import { useDecisions } from '../../hooks/useRecords';
-import { formatDate } from '../../utils/formatting';
+import { formatDay } from '../../utils/formatDay';
 import { LockedType } from './LockedType';
 import { TypeCards } from './TypeCards';
 import { TypeSkeleton } from './TypeSkeleton';
@@ -88,11 +88,7 @@ function Footnote({ type, decisions }: FootnoteProps) {
     savedAt ?? 0,
     ...decisions.map(({ closedAt }) => closedAt),
   ]);
-  const currentYear = useClock(now => new Date(now).getFullYear());
-  const date = formatDate(
-    computedAt,
-    computedAt.getFullYear() === currentYear ? 'long' : 'withYear',
-  );
+  const date = useClock(() => formatDay(computedAt));
   const prefix = type.isProvisional ? 'An early read, from' : 'From';
   return (
     <AppText variant="caption" color="captionText" align="center">

@@ -103,9 +103,11 @@ function CategoryLine({
         {TOPIC_LABELS[speed.category]}
       </AppText>
       <AppText variant="caption" color="captionText">
-        {speed.decisionCount === 1
-          ? `${duration}, 1 decision`
-          : `Median ${duration}, of\u00a0${speed.decisionCount}`}
+        {`${duration} to lock\n${
+          speed.decisionCount === 1
+            ? 'From 1 decision'
+            : `Median of ${speed.decisionCount}`
+        }`}
       </AppText>
     </View>
   );

@@ -1,10 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import { useThemedStyles } from '../../context/ThemeContext';
+import { useBackPress } from '../../hooks/useBackPress';
 import type { Colors } from '../../theme/colors';
 import {
   CONTENT_COLUMN,
@@ -27,18 +27,7 @@ export function SearchHeader({
 }: SearchHeaderProps) {
   const styles = useThemedStyles(createStyles);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onClose();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackPress(useIsFocused(), onClose);
 
   return (
     <View style={styles.header}>

@@ -27,7 +27,7 @@ const FILL_ANIMATION = {
 
 const FADE_ANIMATION = { duration: 120 };
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'Lock' }];
 
 type HoldToLockButtonProps = {
   isLocked: boolean;
@@ -47,9 +47,11 @@ export function HoldToLockButton({
   const styles = useThemedStyles(createStyles);
   const { haptics } = useServices();
   const [isHeld, setIsHeld] = useState(false);
+  const [wasReleasedEarly, setWasReleasedEarly] = useState(false);
   const progress = useSharedValue(0);
   const trackOpacity = useSharedValue(0);
   const isActive = isHeld || isLocked;
+  const idleLabel = wasReleasedEarly ? 'Hold to lock' : 'Lock';
 
   const completeHold = useEffectEvent(() => {
     setIsHeld(false);
@@ -82,6 +84,11 @@ export function HoldToLockButton({
     }
   }
 
+  function endHold() {
+    setWasReleasedEarly(isHeld);
+    setIsHeld(false);
+  }
+
   return (
     <>
       <AppText
@@ -100,13 +107,13 @@ export function HoldToLockButton({
         onAccessibilityAction={onActivate}
         onAccessibilityTap={onActivate}
         onPressIn={startHold}
-        onPressOut={() => setIsHeld(false)}
+        onPressOut={endHold}
         style={styles.button}
       >
         <Animated.View style={[styles.track, trackStyle]} />
         <Padlock progress={progress} />
         <AppText weight="semiBold" color="actionText" selectable={false}>
-          {isLocked ? 'Locked' : 'Lock'}
+          {isLocked ? 'Locked' : idleLabel}
         </AppText>
       </Pressable>
     </>

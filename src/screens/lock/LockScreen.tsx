@@ -41,12 +41,20 @@ export function LockScreen({ route }: ScreenProps<'Lock'>) {
 function LockFormScreen({ decision }: { decision: Decision }) {
   const { scrollRef, formRef, registerField, scrollToField } =
     useFieldScroll<LockFieldName>();
-  const { form, today, isSubmitted, update, getError, validate, lock } =
-    useLockForm(decision, scrollToField);
+  const {
+    form,
+    typedText,
+    today,
+    isSubmitted,
+    update,
+    getError,
+    validate,
+    lockDecision,
+  } = useLockForm(decision, scrollToField);
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (!isUndecided(decision) && !isSubmitted) {
-    return <StatusChangedScreen decision={decision} />;
+    return <StatusChangedScreen decision={decision} unsavedText={typedText} />;
   }
 
   function renderTextField(
@@ -84,7 +92,7 @@ function LockFormScreen({ decision }: { decision: Decision }) {
         <HoldToLockButton
           isLocked={isSubmitted}
           validate={validate}
-          onHoldComplete={lock}
+          onHoldComplete={lockDecision}
           onActivate={() => setIsConfirming(validate())}
         />
       }
@@ -141,7 +149,7 @@ function LockFormScreen({ decision }: { decision: Decision }) {
         confirmLabel="Lock it"
         onConfirm={() => {
           setIsConfirming(false);
-          lock();
+          lockDecision();
         }}
       />
     </ScrollScreen>

@@ -49,7 +49,7 @@ export function useLockForm(
     return !invalidName;
   }
 
-  async function lock(): Promise<void> {
+  async function lockDecision(): Promise<void> {
     if (isSubmitted || !validate() || form.deadline === null) {
       return;
     }
@@ -82,10 +82,18 @@ export function useLockForm(
 
   return {
     form,
+    typedText: [
+      edits?.title,
+      edits?.chosenOption,
+      edits?.reasoning,
+      edits?.expectedResult,
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
     today,
     isSubmitted,
     validate,
-    lock,
+    lockDecision,
     update: (changes: Partial<LockForm>) => setEdits({ ...edits, ...changes }),
     /** An empty field shows its error only after an attempt to lock. */
     getError: (name: LockFieldName) =>

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppMark } from '../../components/AppMark';
 import { AppText } from '../../components/AppText';
@@ -6,6 +7,7 @@ import { Card } from '../../components/Card';
 import { FeatureRow } from '../../components/FeatureRow';
 import { LockedSummary, NextTaskLine } from '../../components/LockedCardLayout';
 import { MessageBubble } from '../../components/MessageBubble';
+import { useIsShort } from '../../hooks/useIsShort';
 
 export function CoachingPanel() {
   return (
@@ -14,12 +16,12 @@ export function CoachingPanel() {
         <AppMark size={32} />
         <AppText weight="semiBold">Firmday</AppText>
       </View>
-      <View aria-hidden style={styles.example}>
+      <Example>
         <MessageBubble text="I keep putting off raising our price." />
         <AppText variant="heading">
           What would have to be true for you to do it this week?
         </AppText>
-      </View>
+      </Example>
       <AppText role="heading" variant="display">
         {'Stop circling.\nTalk it through.'}
       </AppText>
@@ -35,7 +37,7 @@ export function CoachingPanel() {
 export function CommitmentPanel() {
   return (
     <>
-      <View aria-hidden style={styles.example}>
+      <Example>
         <Card style={styles.card}>
           <LockedSummary
             category="Pricing"
@@ -48,7 +50,7 @@ export function CommitmentPanel() {
             E-mail current customers
           </NextTaskLine>
         </Card>
-      </View>
+      </Example>
       <AppText role="heading" variant="display">
         Then make it stick.
       </AppText>
@@ -63,6 +65,16 @@ export function CommitmentPanel() {
         description="A few concrete tasks, a countdown, and an honest record of what you did."
       />
     </>
+  );
+}
+
+/** A decorative sample of the app. A short screen leaves it out, so that the text fits. */
+function Example({ children }: PropsWithChildren) {
+  const isShort = useIsShort();
+  return (
+    <View aria-hidden style={styles.example}>
+      {!isShort && children}
+    </View>
   );
 }
 

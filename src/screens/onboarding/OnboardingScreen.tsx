@@ -11,6 +11,7 @@ import { useThemedStyles } from '../../context/ThemeContext';
 import type { ScreenProps } from '../../navigation/types';
 import type { Colors } from '../../theme/colors';
 import { CONTENT_COLUMN, LAYOUT } from '../../theme/layout';
+import { describeError } from '../account/errorMessages';
 import { CoachingPanel, CommitmentPanel } from './OnboardingPanels';
 
 const PANELS = [CoachingPanel, CommitmentPanel];
@@ -29,6 +30,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
       <ScrollView
         ref={pagerRef}
         testID="onboarding-pager"
+        tabIndex={0}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
@@ -62,10 +64,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
           ))}
         </View>
         {start.isError && (
-          <Banner
-            tone="error"
-            message="Couldn't save to this phone. Free up some space and try again."
-          />
+          <Banner tone="error" message={describeError(start.error)} />
         )}
         {pageIndex <= 0 ? (
           <>

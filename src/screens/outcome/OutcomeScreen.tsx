@@ -54,19 +54,19 @@ type OutcomeFormScreenProps = { decision: Decision; onSaved(): void };
 function OutcomeFormScreen({ decision, onSaved }: OutcomeFormScreenProps) {
   const { scrollRef, formRef, registerField, scrollToField } =
     useFieldScroll<OutcomeFieldName>();
-  const { form, isSubmitted, update, getError, save } = useOutcomeForm(
+  const { form, isSubmitted, update, getError, saveOutcome } = useOutcomeForm(
     decision,
     { onInvalid: scrollToField, onSaved },
   );
 
   if (!isLocked(decision) && !isSubmitted) {
-    return <StatusChangedScreen decision={decision} />;
+    return <StatusChangedScreen decision={decision} unsavedText={form.note} />;
   }
   return (
     <ScrollScreen
       scrollRef={scrollRef}
       header={<StackHeader isModal />}
-      footer={<Button label="Save outcome" onPress={save} />}
+      footer={<Button label="Save outcome" onPress={saveOutcome} />}
     >
       <View ref={formRef} style={styles.stack}>
         <Introduction decision={decision} />

@@ -38,7 +38,7 @@ export function useOutcomeForm(
     note: getTextError('outcomeNote', note),
   };
 
-  async function save(): Promise<void> {
+  async function saveOutcome(): Promise<void> {
     setHasAttempted(true);
     if (result === null) {
       return onInvalid('result');
@@ -67,7 +67,7 @@ export function useOutcomeForm(
   return {
     form,
     isSubmitted,
-    save,
+    saveOutcome,
     update: (changes: Partial<OutcomeForm>) => setForm({ ...form, ...changes }),
     /** An empty field shows its error only after an attempt to save. */
     getError: (name: OutcomeFieldName) =>

@@ -4,10 +4,9 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { showToast } from '../../components/toastStore';
-import { useServices } from '../../context/ServicesContext';
 import { useThemedStyles } from '../../context/ThemeContext';
 import type { Rejection } from '../../domain/rejection';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useLocalState } from '../../hooks/useLocalState';
 import { useOpenDecision } from '../../hooks/useOpenDecision';
 import type { Colors } from '../../theme/colors';
@@ -25,7 +24,7 @@ type RejectionCardProps = { rejection: Rejection; onDismiss(): void };
 
 export function RejectionCard({ rejection, onDismiss }: RejectionCardProps) {
   const styles = useThemedStyles(createStyles);
-  const { sharing } = useServices();
+  const copyText = useCopyText();
   const openDecision = useOpenDecision();
   const { mutation } = rejection;
   const decision = useLocalState(({ records }) =>
@@ -35,11 +34,6 @@ export function RejectionCard({ rejection, onDismiss }: RejectionCardProps) {
   );
   const texts = listWrittenTexts(mutation);
   const date = new Date(mutation.occurredAt);
-
-  function copyTexts(): void {
-    sharing.copyText(formatForClipboard(texts));
-    showToast({ message: 'Copied.' });
-  }
 
   return (
     <Card style={styles.card}>
@@ -77,7 +71,7 @@ export function RejectionCard({ rejection, onDismiss }: RejectionCardProps) {
               label="Copy"
               icon="content-copy"
               isCompact
-              onPress={copyTexts}
+              onPress={() => copyText(formatForClipboard(texts))}
               style={styles.action}
             />
           )}

@@ -43,7 +43,7 @@ export function RejectionsScreen({ navigation }: ScreenProps<'Rejections'>) {
         />
       ) : (
         <AppText variant="small" color="secondaryText" style={styles.intro}>
-          These changes are not on your record. What you wrote stays here until
+          These changes aren't on your record. What you wrote stays here until
           you dismiss it.
         </AppText>
       )}

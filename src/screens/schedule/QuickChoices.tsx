@@ -62,9 +62,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: 8,
+    gap: 8,
   },
   // The two rows share three columns, and a chip with large text outgrows its column.
-  chip: { minWidth: '31.8%', paddingHorizontal: 4 },
+  chip: { flexGrow: 1, minWidth: '31%', paddingHorizontal: 8 },
 });

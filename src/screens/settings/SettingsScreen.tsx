@@ -4,6 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { formatPlan } from '../../domain/quota';
 import { useClock } from '../../hooks/useClock';
+import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useUser } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/types';
@@ -16,6 +17,7 @@ import { SyncStatusLine } from './SyncStatusLine';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const openUrl = useOpenUrl();
   const user = useUser();
+  const isLoading = useIsFirstPullPending();
   const plan = useClock(now => formatPlan(user, now));
   return (
     <ScrollScreen header={<StackHeader title="Settings" />}>
@@ -24,7 +26,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ListRow
           icon="star-four-points-outline"
           title="Subscription"
-          value={plan}
+          value={isLoading ? undefined : plan}
           onPress={() => navigation.navigate('Subscription')}
         />
         <RemindersRow />

@@ -22,10 +22,20 @@ export function LengthCounter({ text }: { text: string }) {
   }
   return (
     <View style={styles.row}>
-      <AppText variant="caption" color={color} style={styles.error}>
+      <AppText
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={1.3}
+        style={styles.error}
+      >
         {error}
       </AppText>
-      <AppText variant="caption" weight="medium" color={color}>
+      <AppText
+        variant="caption"
+        weight="medium"
+        maxFontSizeMultiplier={1.3}
+        color={color}
+      >
         {length.toLocaleString('en')} / {MAX_LENGTH.toLocaleString('en')}
       </AppText>
     </View>

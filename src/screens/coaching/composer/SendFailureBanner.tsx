@@ -1,6 +1,9 @@
 import { ApiError } from '../../../api/ApiError';
 import { Banner } from '../../../components/Banner';
+import { useHasPro } from '../../../hooks/useHasPro';
 import { formatCount } from '../../../utils/formatting';
+
+const SAVED_MESSAGE = 'Your message is saved.';
 
 type SendFailureBannerProps = {
   error: Error | null;
@@ -9,22 +12,25 @@ type SendFailureBannerProps = {
 };
 
 export function SendFailureBanner({ error, onRetry }: SendFailureBannerProps) {
+  const isPro = useHasPro();
   return (
     <Banner
       tone="error"
-      message={`Not sent. ${describeFailure(error)}`}
+      message={`Not sent. ${describeFailure(error, isPro)}`}
       action={onRetry && { label: 'Retry', onPress: onRetry }}
     />
   );
 }
 
-function describeFailure(error: Error | null): string {
+function describeFailure(error: Error | null, isPro: boolean): string {
   if (!(error instanceof ApiError)) {
-    return 'Your message is saved.';
+    return SAVED_MESSAGE;
   }
   switch (error.code) {
     case 'quota_exceeded':
-      return 'A new decision needs Pro.';
+      return isPro ? SAVED_MESSAGE : 'A new decision needs Pro.';
+    case 'sign_in_required':
+      return 'Sign in again in Settings first.';
     case 'rate_limited':
       return `Too many messages at once. Wait ${formatCount(
         error.retryAfterSeconds ?? 60,

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { AppText } from '../../../components/AppText';
 import { Button, type ButtonProps } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
+import { UnsentTextCard } from '../../../components/UnsentTextCard';
 import { useClient } from '../../../context/ClientContext';
 import { MAX_SESSION_MESSAGE_COUNT } from '../../../domain/conversation';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { RootStackParamList } from '../../../navigation/types';
-import { LAYOUT } from '../../../theme/layout';
 import { clearDraft, updateDraft } from '../draftStorage';
-import { useCopyText } from '../useCopyText';
 
 export type SessionEndReason = 'full' | 'locked' | 'closed' | 'deleted';
 
@@ -38,7 +34,6 @@ export function SessionEnd({
   const navigation =
     useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const { database } = useClient();
-  const copyText = useCopyText();
   useAnnouncement(navigation.isFocused() ? EXPLANATIONS[reason] : null);
 
   async function moveTextToNewDecision() {
@@ -78,33 +73,8 @@ export function SessionEnd({
       >
         {EXPLANATIONS[reason]}
       </AppText>
-      {unsentText ? (
-        <Card style={styles.card}>
-          <View style={styles.texts}>
-            <AppText variant="caption" color="captionText">
-              Your unsent message
-            </AppText>
-            <AppText numberOfLines={3}>{unsentText}</AppText>
-          </View>
-          <IconButton
-            icon="content-copy"
-            label="Copy unsent message"
-            variant="plain"
-            onPress={() => copyText(unsentText)}
-          />
-        </Card>
-      ) : null}
+      <UnsentTextCard name="unsent message" text={unsentText} />
       <Button {...getAction()} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: LAYOUT.gap,
-    paddingRight: 4,
-  },
-  texts: { flex: 1, gap: 2 },
-});

@@ -4,10 +4,10 @@ import {
   defaultTheme,
 } from '@flyerhq/react-native-chat-ui';
 import { StyleSheet, View } from 'react-native';
+import { EdgeFade } from '../../../components/EdgeFade';
 import type { ConversationItem } from '../../../domain/conversation';
 import { CONTENT_COLUMN } from '../../../theme/layout';
 import { ConversationRow } from './ConversationRow';
-import { TopFade } from './TopFade';
 import { TypingIndicator } from './TypingIndicator';
 import { useMessageActions } from './useMessageActions';
 
@@ -59,7 +59,7 @@ export function Thread({ items, isAwaitingReply }: ThreadProps) {
         onSendPress={() => {}}
         flatListProps={{ contentContainerStyle: styles.content }}
       />
-      <TopFade />
+      <EdgeFade edge="top" height={20} />
       {actionsSheet}
     </View>
   );

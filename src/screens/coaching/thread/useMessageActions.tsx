@@ -7,7 +7,7 @@ import { showToast } from '../../../components/toastStore';
 import { useClient } from '../../../context/ClientContext';
 import { useServices } from '../../../context/ServicesContext';
 import type { ConversationMessage } from '../../../domain/conversation';
-import { useCopyText } from '../useCopyText';
+import { useCopyText } from '../../../hooks/useCopyText';
 
 /** Returns the sheet of a long-pressed message, and the function that opens it. */
 export function useMessageActions() {

@@ -8,7 +8,7 @@ import type { VoiceInput } from './useVoiceInput';
 
 const CANCEL_DISTANCE = 80;
 
-const IDLE_ACTIONS = [{ name: 'activate' }];
+const IDLE_ACTIONS = [{ name: 'activate', label: 'Start or stop recording' }];
 const RECORDING_ACTIONS = [
   ...IDLE_ACTIONS,
   { name: 'cancel', label: 'Cancel recording' },

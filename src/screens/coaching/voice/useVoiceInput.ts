@@ -10,7 +10,7 @@ import {
 } from './recordClip';
 import { useTranscription } from './useTranscription';
 
-export const METER_LEVEL_COUNT = 48;
+const METER_LEVEL_COUNT = 48;
 
 export type MeterReadings = { levels: number[]; elapsedMs: number };
 

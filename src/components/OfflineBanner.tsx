@@ -1,4 +1,4 @@
-import { Banner } from '../../components/Banner';
+import { Banner } from './Banner';
 
 /** `action` completes "Offline: … needs a connection." */
 export function OfflineBanner({ action }: { action: string }) {

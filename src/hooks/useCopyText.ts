@@ -1,5 +1,5 @@
-import { showToast } from '../../components/toastStore';
-import { useServices } from '../../context/ServicesContext';
+import { showToast } from '../components/toastStore';
+import { useServices } from '../context/ServicesContext';
 
 export function useCopyText(): (text: string) => void {
   const { sharing } = useServices();
