@@ -3,15 +3,14 @@
 from celery import Celery
 
 from dev.database import get_database_url
-from dev.integrations import create_fake_integrations
+from dev.integrations import load_development_integrations
 from dev.settings import build_development_settings
-from firmday.integrations.configured import replace_with_configured
 from firmday.worker import create_worker
 
 
 def create_development_worker() -> Celery:
     database_url = get_database_url()
-    integrations = replace_with_configured(create_fake_integrations(database_url))
+    integrations = load_development_integrations(database_url)
     return create_worker(build_development_settings(database_url), integrations)
 
 

@@ -32,18 +32,3 @@ def load_integrations() -> Integrations:
         app_store=load_optional_client(AppStoreClient, AppStoreSettings),
         google_play=load_optional_client(GooglePlayClient, GooglePlaySettings),
     )
-
-
-def replace_with_configured(defaults: Integrations) -> Integrations:
-    """Return `defaults` with a real client in place of each service that is configured."""
-    return Integrations(
-        language_model=load_optional_client(OpenAiLanguageModel, CoachSettings)
-        or defaults.language_model,
-        transcriber=load_optional_client(OpenAiTranscriber, TranscriptionSettings)
-        or defaults.transcriber,
-        mailer=load_optional_client(SmtpMailer, SmtpSettings) or defaults.mailer,
-        push_sender=load_optional_client(ApnsClient, ApnsSettings) or defaults.push_sender,
-        app_store=load_optional_client(AppStoreClient, AppStoreSettings) or defaults.app_store,
-        google_play=load_optional_client(GooglePlayClient, GooglePlaySettings)
-        or defaults.google_play,
-    )

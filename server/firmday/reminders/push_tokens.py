@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firmday.accounts.models import User
+from firmday.accounts.users import lock_users
 
 
 async def lock_token_holders(session: AsyncSession, user_id: UUID, tokens: Set[str]) -> None:
@@ -17,12 +18,7 @@ async def lock_token_holders(session: AsyncSession, user_id: UUID, tokens: Set[s
     """
     for token in sorted(tokens):
         await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(token, 0))))
-    await session.execute(
-        select(User.id)
-        .where((User.id == user_id) | User.push_token.in_(tokens))
-        .order_by(User.id)
-        .with_for_update()
-    )
+    await lock_users(session, (User.id == user_id) | User.push_token.in_(tokens))
 
 
 async def clear_push_token(

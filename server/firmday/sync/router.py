@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from firmday.dependencies import AppIntegrations, DatabaseEngine, DatabaseSession, UserId
 from firmday.sync import events, pull, push
@@ -15,9 +15,14 @@ router.include_router(events.router)
 
 @router.get("/sync")
 async def pull_changes(
-    user_id: UserId, engine: DatabaseEngine, since: Annotated[int, Query(ge=0, lt=2**53)] = 0
+    response: Response,
+    user_id: UserId,
+    engine: DatabaseEngine,
+    since: Annotated[int, Query(ge=0, lt=2**53)] = 0,
 ) -> SyncPage:
     """Return at most 500 records whose version is above `since`."""
+    # A phone's HTTP cache would repeat an empty page, and keep records after a sign-out.
+    response.headers["Cache-Control"] = "no-store"
     return await pull.pull_changes(engine, user_id, since)
 
 

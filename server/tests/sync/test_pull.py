@@ -139,3 +139,9 @@ async def test_reset_changes_the_epoch(database_url, device):
     reset_epoch(database_url)
 
     assert (await device.pull())["epoch"] != previous_epoch
+
+
+async def test_page_is_not_cacheable(device):
+    response = await device.request("GET", "/sync")
+
+    assert response.headers["Cache-Control"] == "no-store"
