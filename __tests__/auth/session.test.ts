@@ -361,3 +361,21 @@ describe('deletion', () => {
     expect(device.session.status.get()).toBe('active');
   });
 });
+
+test('signs in with UTC when the server does not know the time zone', async () => {
+  const device = await createDevice();
+  const restore = device.server.intercept('POST /auth/anonymous', () => {
+    restore();
+    throw new HttpError(422, 'invalid_request');
+  });
+  device.services.device.state.setState({ timeZone: 'GMT+05:30' });
+  await device.session.start();
+
+  await device.syncClient.sync();
+
+  const requests = device.server.listRequests('POST /auth/anonymous');
+  expect(requests.map(({ body }) => body.timeZone)).toEqual([
+    'GMT+05:30',
+    'UTC',
+  ]);
+});

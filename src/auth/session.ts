@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { ApiError } from '../api/ApiError';
+import { ApiError, hasErrorCode } from '../api/ApiError';
 import type { PublicApiClient } from '../api/publicApiClient';
 import type { Device } from '../services/Device';
 import type { SecureStorage } from '../services/SecureStorage';
@@ -103,9 +103,13 @@ export async function openSession({
       return;
     }
     const { signal } = identity;
-    const result = await publicApi.signInAnonymously(
-      { installSecret, timeZone: device.getTimeZone() },
-      signal,
+    const signIn = (timeZone: string) =>
+      publicApi.signInAnonymously({ installSecret, timeZone }, signal);
+    // A zone that the server does not know, such as "GMT+05:30", must not prevent a sign-in.
+    const result = await signIn(device.getTimeZone()).catch(error =>
+      hasErrorCode(error, 'invalid_request')
+        ? signIn('UTC')
+        : Promise.reject(error),
     );
     throwIfAborted(signal);
     await (userId === null || userId === result.userId
