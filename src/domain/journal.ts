@@ -24,9 +24,10 @@ export function formatJournal(data: DataExport): string {
   const titles = new Map(data.decisions.map(({ id, title }) => [id, title]));
   const document = joinBlocks([
     '# Firmday journal',
-    `${formatCount(data.decisions.length, 'decision')}, exported ${formatDay(
-      data.exportedAt,
-    )}.`,
+    `${formatCount(
+      data.decisions.length,
+      'decision',
+    )}, exported ${formatFullDate(data.exportedAt)}.`,
     type
       ? `Decision type: **${getProfile(type).name}**. ${
           getProfile(type).description
@@ -73,10 +74,10 @@ function formatFacts(decision: ExportedDecision): string {
   return [
     `Status: ${STATUS_LABELS[decision.status]}`,
     `Category: ${CATEGORY_LABELS[decision.category]}`,
-    `Started: ${formatDay(decision.createdAt)}`,
-    lockedAt && `Locked: ${formatDay(lockedAt)}`,
-    deadline && `Deadline: ${formatDay(deadline)}`,
-    closedAt && `Closed: ${formatDay(closedAt)}`,
+    `Started: ${formatFullDate(decision.createdAt)}`,
+    lockedAt && `Locked: ${formatFullDate(lockedAt)}`,
+    deadline && `Deadline: ${formatFullDate(deadline)}`,
+    closedAt && `Closed: ${formatFullDate(closedAt)}`,
     confidence && `Expected follow-through: ${confidence}%`,
   ]
     .filter(Boolean)
@@ -87,18 +88,18 @@ function formatFacts(decision: ExportedDecision): string {
 function formatTask({ title, doneAt, scheduledAt }: Task): string {
   const text = escapeMarkdown(title);
   if (doneAt) {
-    return `- [x] ${text} (done ${formatDay(doneAt)})`;
+    return `- [x] ${text} (done ${formatFullDate(doneAt)})`;
   }
   return scheduledAt
-    ? `- [ ] ${text} (scheduled for ${formatDay(scheduledAt)})`
+    ? `- [ ] ${text} (scheduled for ${formatFullDate(scheduledAt)})`
     : `- [ ] ${text}`;
 }
 
 function formatReopen(reopen: Reopen): Block {
-  return formatSection(`### Reopened ${formatDay(reopen.createdAt)}`, [
-    `It was locked on ${formatDay(
+  return formatSection(`### Reopened ${formatFullDate(reopen.createdAt)}`, [
+    `It was locked on ${formatFullDate(
       reopen.previousLockedAt,
-    )} and due on ${formatDay(reopen.previousDeadline)}.`,
+    )} and due on ${formatFullDate(reopen.previousDeadline)}.`,
     formatQuote('Reason', reopen.reason),
     formatQuote('Earlier choice', reopen.previousOption),
     formatQuote('Earlier reasoning', reopen.previousReasoning),
@@ -115,7 +116,7 @@ function formatUnsentMessage(
 ): string {
   return joinBlocks([
     `### ${escapeMarkdown(decisionTitle)}`,
-    formatQuote(formatDay(updatedAt), text),
+    formatQuote(formatFullDate(updatedAt), text),
   ]);
 }
 
@@ -133,6 +134,6 @@ function joinBlocks(blocks: Block[]): string {
 }
 
 /** `isoText` is an instant or a calendar date; `parseISO` reads the latter as local. */
-function formatDay(isoText: string): string {
+function formatFullDate(isoText: string): string {
   return formatDate(parseISO(isoText), 'withYear');
 }

@@ -88,10 +88,7 @@ export function formatEventTimes(start: Date): string {
 }
 
 /** Returns "Thursday, 9:00–9:30", or null for an unscheduled task. */
-export function formatTaskSchedule(
-  task: Task,
-  now: number = Date.now(),
-): string | null {
+export function formatTaskSchedule(task: Task, now: number): string | null {
   if (task.scheduledAt === null) {
     return null;
   }

@@ -11,12 +11,15 @@ export const TEXT_LIMITS = {
 
 export type TextFieldName = keyof typeof TEXT_LIMITS;
 
+// A pair, or a lone surrogate. With the u flag, Babel's output also matches the preceding character.
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
 /** Drops NUL, replaces lone surrogates and trims, as the server does. */
 export function normalizeText(text: string): string {
   return text
     .split('\0')
     .join('')
-    .replace(/[\ud800-\udfff]/gu, '\ufffd')
+    .replace(SURROGATES, match => (match.length === 2 ? match : '\ufffd'))
     .trim();
 }
 
