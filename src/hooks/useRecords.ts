@@ -1,5 +1,10 @@
 import { useMemo } from 'react';
 import { type Lock, type LockedDecision, isLocked } from '../domain/decision';
+import {
+  type IsEqual,
+  type IsMatch,
+  createDecisionSelector,
+} from '../domain/decisionSelector';
 import type { Decision, User } from '../types/records';
 import { useLocalState } from './useLocalState';
 
@@ -34,30 +39,12 @@ function isSameLock(a: Decision, b: Decision): boolean {
   return a.lockId === b.lockId && a.deadline === b.deadline;
 }
 
-type IsMatch = (decision: Decision) => boolean;
-type IsEqual = (a: Decision, b: Decision) => boolean;
-
 function useMatchingDecisions(isMatch: IsMatch, isEqual: IsEqual): Decision[] {
   const select = useMemo(
     () => createDecisionSelector(isMatch, isEqual),
     [isMatch, isEqual],
   );
-  return useLocalState(state => select(state.records.decisions)).matches;
-}
-
-/** Filters only when the decisions changed, not on each keystroke in a draft. */
-function createDecisionSelector(isMatch: IsMatch, isEqual: IsEqual) {
-  let source: ReadonlyMap<string, Decision> | undefined;
-  let matches: Decision[] = [];
-  return (decisions: ReadonlyMap<string, Decision>) => {
-    if (decisions !== source) {
-      const next = [...decisions.values()].filter(isMatch);
-      const isUnchanged =
-        next.length === matches.length &&
-        next.every((item, index) => isEqual(item, matches[index] ?? item));
-      source = decisions;
-      matches = isUnchanged ? matches : next;
-    }
-    return { matches };
-  };
+  // In an object, the array is compared by identity, not element by element.
+  return useLocalState(state => ({ matches: select(state.records.decisions) }))
+    .matches;
 }

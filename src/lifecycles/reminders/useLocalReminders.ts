@@ -24,10 +24,13 @@ export function useLocalReminders(
   const { database } = useClient();
   // Each return to the foreground refills the 50 notifications.
   const foregroundCount = useForegroundCount();
-  const pushedLockIds = useLocalState(state =>
+  const localLocks = useLocalState(state =>
     canReceivePushes(state)
-      ? locks.map(({ id }) => state.serverRecords.decisions.get(id)?.lockId)
-      : [],
+      ? locks.filter(
+          ({ id, lockId }) =>
+            lockId !== state.serverRecords.decisions.get(id)?.lockId,
+        )
+      : locks,
   );
 
   useEffect(() => {
@@ -40,18 +43,18 @@ export function useLocalReminders(
       // The database publishes a failed write, and the app shows it as a notice.
       database.setValue(REMINDERS_KEY, reminders).catch(() => {});
     }
-    const pushedIds = new Set(pushedLockIds);
+    const localLockIds = new Set(localLocks.map(({ lockId }) => lockId));
     replaceLocalReminders(
       localNotifications,
-      reminders.filter(({ lockId }) => isEnabled && !pushedIds.has(lockId)),
+      reminders.filter(({ lockId }) => isEnabled && localLockIds.has(lockId)),
     );
   }, [
     database,
     foregroundCount,
     isEnabled,
+    localLocks,
     localNotifications,
     locks,
-    pushedLockIds,
     timeZone,
   ]);
 }
