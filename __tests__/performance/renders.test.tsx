@@ -35,8 +35,8 @@ async function renderAllTabs({ decisions = [], prepare } = {}) {
     messages: buildConversation(draft.id, 20),
     prepare,
   });
-  for (const tab of ['Record', 'Type', 'Home']) {
-    await press(tab, 'tab');
+  for (const tab of ['Record', 'Decision type', 'Home']) {
+    await press(tab);
   }
   await advanceTime(1000);
   return listRenderedTexts;
