@@ -1,4 +1,4 @@
-import { formatDay, getDefaultStart } from '../../src/domain/schedule';
+import { formatRelativeDay, getDefaultStart } from '../../src/domain/schedule';
 import { formatDate } from '../../src/utils/formatting';
 
 const parseLocal = (dayAndTime: string) => new Date(`2027-02-${dayAndTime}`);
@@ -29,5 +29,5 @@ test.each([
 ])('names a day that is %s', (_name, day, expected) => {
   const now = parseLocal('10T12:00').getTime();
 
-  expect(formatDay(parseLocal(day), now)).toBe(expected);
+  expect(formatRelativeDay(parseLocal(day), now)).toBe(expected);
 });

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /** With large text the action wraps below, so that the message keeps this width. */
-const MIN_MESSAGE_WIDTH = 100;
+const MIN_MESSAGE_WIDTH = 84;
 
 type BannerProps = {
   message: string;

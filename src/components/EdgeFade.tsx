@@ -2,10 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../context/ThemeContext';
 
-type EdgeFadeProps = { edge: 'top' | 'bottom'; height: number };
+type EdgeFadeProps = {
+  edge: 'top' | 'bottom';
+  height: number;
+  /** The part of `height`, at the edge, that hides the content completely. */
+  solidHeight: number;
+};
 
 /** Fades out the content that scrolls toward `edge` of its parent. */
-export function EdgeFade({ edge, height }: EdgeFadeProps) {
+export function EdgeFade({ edge, height, solidHeight }: EdgeFadeProps) {
   const color = useTheme().colors.screenBackground;
   const id = `${edge}Fade`;
   const [y1, y2] = edge === 'top' ? [1, 0] : [0, 1];
@@ -15,8 +20,7 @@ export function EdgeFade({ edge, height }: EdgeFadeProps) {
         <Defs>
           <LinearGradient id={id} x1={0} y1={y1} x2={0} y2={y2}>
             <Stop offset="0" stopColor={color} stopOpacity={0} />
-            <Stop offset="0.4" stopColor={color} stopOpacity={0.92} />
-            <Stop offset="0.7" stopColor={color} />
+            <Stop offset={(height - solidHeight) / height} stopColor={color} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />

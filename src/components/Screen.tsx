@@ -70,6 +70,8 @@ export function ScrollScreen({
     <Screen header={header}>
       <KeyboardAwareScrollView
         ref={scrollRef}
+        // A hardware keyboard can then scroll content that has no control in it.
+        tabIndex={0}
         bottomOffset={footerHeight + LAYOUT.screenMargin}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

@@ -71,7 +71,7 @@ export function hasTrackedEvent(task: Task, decision: Decision): boolean {
 }
 
 /** Returns "Today", "Tomorrow", a weekday within the next week, or else the date. */
-export function formatDay(day: Date, now: number): string {
+export function formatRelativeDay(day: Date, now: number): string {
   const daysAhead = differenceInCalendarDays(day, now);
   if (daysAhead === 0) {
     return 'Today';
@@ -93,5 +93,5 @@ export function formatTaskSchedule(task: Task, now: number): string | null {
     return null;
   }
   const start = new Date(task.scheduledAt);
-  return `${formatDay(start, now)}, ${formatEventTimes(start)}`;
+  return `${formatRelativeDay(start, now)}, ${formatEventTimes(start)}`;
 }

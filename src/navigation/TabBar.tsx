@@ -39,6 +39,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       <EdgeFade
         edge="bottom"
         height={bottom + LAYOUT.tabBarHeight + LAYOUT.screenMargin}
+        solidHeight={bottom + LAYOUT.tabBarHeight / 2}
       />
       <View style={[styles.bar, { bottom }]}>
         <View role="tablist" style={styles.capsule}>

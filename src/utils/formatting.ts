@@ -1,3 +1,5 @@
+import { isThisYear } from 'date-fns/isThisYear';
+
 const DATE_FORMATS = {
   /** 9 Jan */
   short: { day: 'numeric', month: 'short' },
@@ -32,4 +34,12 @@ export function formatDate(date: Date, format: DateFormat): string {
 /** Returns "1 day" or "2 days". */
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Formats `date` in `format`, or with its year when that is not the current year. */
+export function formatDay(
+  date: Date,
+  format: 'long' | 'withWeekday' = 'long',
+): string {
+  return formatDate(date, isThisYear(date) ? format : 'withYear');
 }

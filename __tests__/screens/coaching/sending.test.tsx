@@ -235,6 +235,22 @@ describe('a failed send', () => {
     expect(getMessageField()).toHaveDisplayValue(TEXT);
   });
 
+  test('with 402 skips the paywall when the store knows of a renewal', async () => {
+    const { server, services } = await renderNewSession();
+    server.data.updateUser({ decisionsStarted: 3 });
+    services.billing.state.setState({
+      subscription: { id: 'renewed', expiresAt: Date.now() + 60_000 },
+    });
+    const getPrice = jest.spyOn(services.billing, 'getPrice');
+
+    await sendMessage(TEXT);
+
+    expect(getPrice).not.toHaveBeenCalled();
+    expect(
+      screen.getByText('Not sent. Your message is saved.'),
+    ).toBeOnTheScreen();
+  });
+
   test('with 402 stops asking for Pro after a purchase', async () => {
     const { server } = await renderNewSession();
     server.data.updateUser({ decisionsStarted: 3 });

@@ -17,7 +17,7 @@ import { ProBenefits } from './ProBenefits';
 import { PurchaseBanner } from './PurchaseBanner';
 import { usePurchaseFlow } from './usePurchaseFlow';
 
-// "New decision" has checked just before it opens the paywall; a 402 has not.
+// Each caller has checked just before it opens the paywall.
 const ENTITLEMENT_STALE_TIME_MS = 5000;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {

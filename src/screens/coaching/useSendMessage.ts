@@ -7,7 +7,9 @@ import {
 } from '@tanstack/react-query';
 import { hasErrorCode } from '../../api/ApiError';
 import { useClient } from '../../context/ClientContext';
+import { hasPro } from '../../domain/quota';
 import type { SendAttempt } from '../../domain/sendAttempt';
+import { useEntitlementCheck } from '../../hooks/useEntitlementCheck';
 import { useRequestSync } from '../../hooks/useRequestSync';
 import type { Message } from '../../types/records';
 import { completeAttempt, updateDraft } from './draftStorage';
@@ -34,6 +36,7 @@ export function useSendMessage(
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const requestSync = useRequestSync();
+  const checkEntitlement = useEntitlementCheck();
   const mutationKey = getMutationKey(decisionId);
 
   const { mutate } = useMutation({
@@ -60,8 +63,14 @@ export function useSendMessage(
     onError: requestSync,
   });
 
-  function handleError(error: Error): void {
-    if (hasErrorCode(error, 'quota_exceeded') && navigation.isFocused()) {
+  async function handleError(error: Error): Promise<void> {
+    if (!hasErrorCode(error, 'quota_exceeded')) {
+      return;
+    }
+    // The store may know of a renewal that the server has not seen.
+    await checkEntitlement();
+    const isPro = hasPro(database.get().records.user, Date.now());
+    if (!isPro && navigation.isFocused()) {
       navigation.navigate('Paywall', { next: 'previousScreen' });
     }
   }

@@ -9,8 +9,7 @@ import { useClock } from '../../hooks/useClock';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { TONES } from '../../theme/colors';
-import { formatDay } from '../../utils/formatDay';
-import { formatDate } from '../../utils/formatting';
+import { formatDate, formatDay } from '../../utils/formatting';
 
 const RING_SIZE = 64;
 const STROKE_WIDTH = 6;

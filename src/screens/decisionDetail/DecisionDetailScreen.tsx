@@ -25,7 +25,7 @@ import { useDecision } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/types';
 import { CONTENT_COLUMN, LAYOUT } from '../../theme/layout';
 import type { Decision } from '../../types/records';
-import { formatDay } from '../../utils/formatDay';
+import { formatDay } from '../../utils/formatting';
 import { ReasoningCard } from './ReasoningCard';
 import { ReopenSheet } from './ReopenSheet';
 import { StatusCard } from './StatusCard';

@@ -6,7 +6,7 @@ import { type ClosedDecision, isClosed, isLocked } from '../../domain/decision';
 import { MAX_OUTCOME_VALUE, formatPrediction } from '../../domain/outcome';
 import { LAYOUT } from '../../theme/layout';
 import type { Decision } from '../../types/records';
-import { formatDay } from '../../utils/formatDay';
+import { formatDay } from '../../utils/formatting';
 import { CountdownRow } from './CountdownRow';
 import { LabelledText } from './LabelledText';
 

@@ -13,8 +13,7 @@ import {
 import type { Colors } from '../../theme/colors';
 import { LAYOUT } from '../../theme/layout';
 import type { Decision } from '../../types/records';
-import { formatDay } from '../../utils/formatDay';
-import { formatCount } from '../../utils/formatting';
+import { formatCount, formatDay } from '../../utils/formatting';
 
 const EVENT_LABELS: Record<
   DecisionEvent['type'],

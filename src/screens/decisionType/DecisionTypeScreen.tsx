@@ -18,7 +18,7 @@ import { useClock } from '../../hooks/useClock';
 import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
 import { useLocalState } from '../../hooks/useLocalState';
 import { useDecisions } from '../../hooks/useRecords';
-import { formatDay } from '../../utils/formatDay';
+import { formatDay } from '../../utils/formatting';
 import { LockedType } from './LockedType';
 import { TypeCards } from './TypeCards';
 import { TypeSkeleton } from './TypeSkeleton';

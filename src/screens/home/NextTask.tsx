@@ -30,7 +30,7 @@ export function NextTask({ decision }: { decision: Decision }) {
       role="checkbox"
       aria-checked={task.done}
       onPress={() => {
-        setTickedTaskId(task.done ? null : task.id);
+        setTickedTaskId(task.id);
         setTaskDone(task, !task.done);
       }}
     >

@@ -17,8 +17,7 @@ import {
   toCalendarDate,
 } from '../../domain/deadline';
 import { LAYOUT } from '../../theme/layout';
-import { formatDay } from '../../utils/formatDay';
-import { formatDate } from '../../utils/formatting';
+import { formatDate, formatDay } from '../../utils/formatting';
 
 const PRESETS = [
   { label: 'Today', dayCount: 0 },

@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { LAYOUT } from '../../theme/layout';
 import { FONT_FAMILIES } from '../../theme/typography';
 import type { Decision } from '../../types/records';
-import { formatDay } from '../../utils/formatDay';
+import { formatDay } from '../../utils/formatting';
 import { CategoryPicker } from './CategoryPicker';
 import { DeadlineField } from './DeadlineField';
 import { HoldToLockButton } from './HoldToLockButton';

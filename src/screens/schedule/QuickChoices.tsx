@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import {
   combineDayAndTime,
-  formatDay,
+  formatRelativeDay,
   getHourOnDay,
   getNextSlot,
 } from '../../domain/schedule';
@@ -35,7 +35,7 @@ export function QuickChoices({ start, onChange }: QuickChoicesProps) {
         {days.map(day => (
           <Chip
             key={day.getTime()}
-            label={formatDay(day, today)}
+            label={formatRelativeDay(day, today)}
             isSelected={isSameDay(day, start)}
             onPress={() => selectDay(day)}
             style={styles.chip}

@@ -59,7 +59,7 @@ export function Thread({ items, isAwaitingReply }: ThreadProps) {
         onSendPress={() => {}}
         flatListProps={{ contentContainerStyle: styles.content }}
       />
-      <EdgeFade edge="top" height={20} />
+      <EdgeFade edge="top" height={32} solidHeight={6} />
       {actionsSheet}
     </View>
   );
