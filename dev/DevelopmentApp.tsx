@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     width: PHONE_SIZE.width,
     height: '100%',
     maxHeight: PHONE_SIZE.height,
-    borderRadius: 32,
+    borderRadius: 20,
     overflow: 'hidden',
   },
   toggle: {

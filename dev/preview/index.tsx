@@ -1,6 +1,6 @@
 // The entry point of the browser preview: fakes for everything that only a phone has.
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { AppRegistry, Linking, TextInput } from 'react-native';
+import { AppRegistry, BackHandler, Linking, TextInput } from 'react-native';
 import { createTransport } from '../../src/services/Transport';
 import { DevelopmentApp } from '../DevelopmentApp';
 import { createDevelopmentApi, fetchApiBaseUrl } from '../developmentApi';
@@ -15,6 +15,9 @@ declare const document: { URL: string; getElementById(id: string): unknown };
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
+
+// A browser has no hardware back button, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove() {} });
 
 async function startPreview(): Promise<void> {
   const fakes = createFakes();

@@ -3,10 +3,16 @@ import {
   linkEmail,
   submitEmailAndCode,
 } from '../support/account';
-import { logOutcome } from '../support/decision';
+import { closeDecisionOnServer, logOutcome } from '../support/decision';
 import { type Phone, expect } from '../support/phone';
 import type { Journey } from './journey';
-import { closeSheet, getSheet, getSkeleton, suspendRequests } from './steps';
+import {
+  closeSheet,
+  getField,
+  getSheet,
+  getSkeleton,
+  suspendRequests,
+} from './steps';
 
 const SYNC_URL = /\/sync(\?|$)/;
 
@@ -47,6 +53,12 @@ export const visitRecovery: Journey = async (phone, inspect) => {
   await inspect('dismiss-rejection', getSheet(phone, 'Dismiss this change?'));
   await closeSheet(phone, 'Dismiss and delete text');
   await inspect('no-rejections', getText('Nothing to review'));
+
+  await getButton('Done').click();
+  await getButton('Log outcome').click();
+  await getField(phone, 'Note').fill('The call took ten minutes.');
+  await closeDecisionOnServer(phone, 'End the agency retainer');
+  await inspect('changed-elsewhere', getText('Already closed'));
 
   await loseCredentials(phone);
   await inspect('lost-account', getText('This phone lost its account'));

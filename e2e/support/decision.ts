@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Decision } from '../../src/types/records';
 import { type Phone, expect } from './phone';
 
@@ -15,17 +16,44 @@ export async function openLock(phone: Phone, title: string) {
   await phone.getButton('Ready to lock').click();
 }
 
-/** Reads a decision from the server with the app's token, bypassing the app's own records. */
-export async function pullDecision(phone: Phone, title: string) {
+async function getSyncEndpoint(phone: Phone) {
   const { apiBaseUrl, credentials } = await phone.page.evaluate(async () => ({
     apiBaseUrl: environment.services.apiBaseUrl,
     credentials: await environment.services.secureStorage.getItem(
       'credentials',
     ),
   }));
-  const response = await phone.page.request.get(`${apiBaseUrl}/sync?since=0`, {
+  return {
+    url: `${apiBaseUrl}/sync`,
     headers: { Authorization: `Bearer ${JSON.parse(credentials).token}` },
+  };
+}
+
+/** Closes a decision on the server, as another device of the user would. */
+export async function closeDecisionOnServer(phone: Phone, title: string) {
+  const { url, headers } = await getSyncEndpoint(phone);
+  const { id: decisionId, lockId } = await pullDecision(phone, title);
+  const mutation = {
+    type: 'closeDecision',
+    id: randomUUID(),
+    occurredAt: new Date().toISOString(),
+    decisionId,
+    lockId,
+    result: 'as_decided',
+    value: 4,
+    note: '',
+  };
+  await phone.page.request.post(url, {
+    headers,
+    data: { mutations: [mutation] },
+    failOnStatusCode: true,
   });
+}
+
+/** Reads a decision from the server with the app's token, bypassing the app's own records. */
+export async function pullDecision(phone: Phone, title: string) {
+  const { url, headers } = await getSyncEndpoint(phone);
+  const response = await phone.page.request.get(`${url}?since=0`, { headers });
   const decisions: Decision[] = (await response.json()).changes.decisions;
   return decisions.find(decision => decision.title === title);
 }

@@ -69,6 +69,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   topRow: { justifyContent: 'space-between', flexWrap: 'wrap' },
   progressRow: { marginTop: 2 },
-  taskLine: { minHeight: LAYOUT.minTargetSize, marginBottom: -10 },
+  taskLine: {
+    minHeight: LAYOUT.minTargetSize,
+    paddingVertical: 8,
+    marginBottom: -10,
+  },
   taskTitle: { flex: 1 },
 });

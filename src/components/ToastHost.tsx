@@ -38,7 +38,7 @@ export function ToastHost() {
       <Animated.View
         role="status"
         entering={FadeIn.duration(150)}
-        style={styles.toast}
+        style={[styles.toast, !action && styles.passive]}
       >
         <AppText variant="small" color="messageText" style={styles.message}>
           {message}
@@ -80,6 +80,7 @@ function createStyles(colors: Colors) {
       borderRadius: LAYOUT.cardRadius,
       backgroundColor: colors.messageBackground,
     },
+    passive: { pointerEvents: 'none' },
     message: { flexShrink: 1, minWidth: 0, paddingVertical: 12 },
     action: {
       minHeight: LAYOUT.minTargetSize,
