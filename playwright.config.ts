@@ -39,7 +39,7 @@ export default defineConfig({
       reuseExistingServer: !process.env.CI,
     },
     {
-      command: `react-native start --no-interactive --config dev/metro.preview.config.js --host 127.0.0.1 --port ${previewPort}`,
+      command: `metro serve --config dev/metro.preview.config.js --host 127.0.0.1 --port ${previewPort}`,
       url: `${previewUrl}/dev/preview/index.bundle?platform=web&dev=false&minify=false`,
       env,
       timeout: 600_000,

@@ -21,3 +21,11 @@ test('keeps a task ticked on Home after a restart', async ({ phone }) => {
 
   await expect(phone.getText('3/4')).toBeVisible();
 });
+
+test('serves the preview page at the address that the README gives', async ({
+  request,
+}) => {
+  const response = await request.get('/');
+
+  expect(await response.text()).toContain('<title>Firmday preview</title>');
+});

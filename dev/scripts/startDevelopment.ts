@@ -77,10 +77,6 @@ async function warmPreviewBundle(): Promise<void> {
   printAddresses();
 }
 
-function buildMetroCommand(configName: string, port: number): string {
-  return `react-native start --no-interactive --config dev/${configName} --port ${port}`;
-}
-
 async function startDevelopment(): Promise<void> {
   await checkPrerequisites();
   migrateDatabase();
@@ -91,14 +87,12 @@ async function startDevelopment(): Promise<void> {
       { name: 'worker', command: `${PYTHON} -m dev.worker` },
       {
         name: 'metro',
-        command: buildMetroCommand('metro.phone.config.js', PORTS.METRO_PORT),
+        command: `react-native start --no-interactive --config dev/metro.phone.config.js --port ${PORTS.METRO_PORT}`,
       },
       {
         name: 'preview',
-        command: `${buildMetroCommand(
-          'metro.preview.config.js',
-          PORTS.PREVIEW_PORT,
-        )} --host 127.0.0.1`,
+        // Not `react-native start`, which answers `/` with a page of its own.
+        command: `metro serve --config dev/metro.preview.config.js --host 127.0.0.1 --port ${PORTS.PREVIEW_PORT}`,
       },
     ],
     { killOthersOn: ['failure', 'success'], prefix: 'name' },
