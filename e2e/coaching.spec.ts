@@ -4,7 +4,7 @@ import {
   getReplies,
   sendMessage,
   startDecision,
-  talkUntilReady,
+  sendMessagesUntilReady,
   waitForStoredText,
 } from './support/coaching';
 import { expect, test } from './support/phone';
@@ -78,7 +78,7 @@ test('shows a message once when its response was lost', async ({ phone }) => {
 test('shows the preferred option once the coach is ready', async ({
   phone,
 }) => {
-  await talkUntilReady(phone);
+  await sendMessagesUntilReady(phone);
 
   await expect(phone.getText(/^\$49 for new customers only\.?$/)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { talkUntilReady } from './support/coaching';
+import { sendMessagesUntilReady } from './support/coaching';
 import {
   chooseOption,
   holdLock,
@@ -14,7 +14,7 @@ test('takes a decision from Start to Record, where it is after a restart', async
   phone,
 }) => {
   await phone.start();
-  await talkUntilReady(phone);
+  await sendMessagesUntilReady(phone);
   await phone.getButton('Ready to lock').click();
   await phone.page.getByRole('textbox', { name: 'Decision' }).fill(TITLE);
   await chooseOption(phone, '70%');

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { settle } from './renderApp';
+import { flushUpdates } from './renderApp';
 
 /** Emits the AppState changes of leaving the app and returning, to the current listeners. */
 export async function returnToForeground() {
@@ -11,5 +11,5 @@ export async function returnToForeground() {
       .map(([, listener]) => listener);
     act(() => listeners.forEach(listener => listener(appState)));
   }
-  await settle();
+  await flushUpdates();
 }

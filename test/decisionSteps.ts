@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Decision } from '../src/types/records';
-import { advanceTime, press, renderApp, settle } from './renderApp';
+import { advanceTime, press, renderApp, flushUpdates } from './renderApp';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
 
 /** Opens `decision` from the list on the current tab. */
 export async function openDecision(decision: Decision) {
   fireEvent.press(await screen.findByText(decision.title));
-  await settle();
+  await flushUpdates();
 }
 
 export async function openLock(decision: Decision) {
@@ -41,7 +41,7 @@ export async function holdLock(durationMs = 1000) {
   if (button) {
     fireEvent(button, 'pressOut');
   }
-  await settle();
+  await flushUpdates();
 }
 
 export async function performAccessibilityAction(
@@ -53,5 +53,5 @@ export async function performAccessibilityAction(
     'accessibilityAction',
     { nativeEvent: { actionName } },
   );
-  await settle();
+  await flushUpdates();
 }

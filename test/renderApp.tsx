@@ -42,24 +42,24 @@ export async function renderApp({
   }
   await prepare?.({ server, services });
 
-  async function launch() {
+  async function launchApp() {
     render(<App services={services} />);
-    await settle();
+    await flushUpdates();
   }
-  await launch();
+  await launchApp();
 
   return {
     server,
     services,
     /** Kills the app and starts it again on the same storage. */
     async restart() {
-      await settle();
+      await flushUpdates();
       screen.unmount();
-      await launch();
+      await launchApp();
     },
     async setOnline(isOnline: boolean) {
       act(() => services.network.state.setState({ isOnline }));
-      await settle();
+      await flushUpdates();
     },
   };
 }
@@ -70,7 +70,7 @@ export async function advanceTime(durationMs: number) {
 }
 
 /** Lets a chain of storage writes, requests and renders finish. */
-export async function settle() {
+export async function flushUpdates() {
   for (let step = 0; step < 5; step++) {
     await advanceTime(20);
   }
@@ -80,10 +80,10 @@ export async function settle() {
 export async function press(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
   fireEvent.press(controls[controls.length - 1]);
-  await settle();
+  await flushUpdates();
 }
 
 export async function typeText(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  await settle();
+  await flushUpdates();
 }

@@ -1,6 +1,6 @@
 import { openClient } from '../src/auth/openClient';
 import type { Decision } from '../src/types/records';
-import { renderApp, settle } from './renderApp';
+import { renderApp, flushUpdates } from './renderApp';
 
 /** Signs in on a fresh install. `decisions` arrive on the first page; the last waits for `finishPull`. */
 export async function renderDuringFirstPull(decisions: Decision[]) {
@@ -28,7 +28,7 @@ export async function renderDuringFirstPull(decisions: Decision[]) {
     ...app,
     async finishPull() {
       releaseLastPage();
-      await settle();
+      await flushUpdates();
     },
   };
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openClient } from '../../src/auth/openClient';
 import { createMutation } from '../../src/sync/createMutation';
 import { returnToForeground } from '../../test/appState';
-import { settle } from '../../test/renderApp';
+import { flushUpdates } from '../../test/renderApp';
 import { renderScheduledTask, toTimestamp } from '../screens/schedule/support';
 
 const RENAME = { type: 'updateTask', title: 'Call Alex' };
@@ -137,7 +137,7 @@ test('unschedules a task that returns after its deletion is rejected', async () 
 
   await app.mutateRemotely(CLOSE);
   await app.setOnline(true);
-  await settle();
+  await flushUpdates();
 
   expect(app.getTask()).toMatchObject({ id: taskId, scheduledAt: null });
 });

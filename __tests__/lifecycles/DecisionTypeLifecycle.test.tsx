@@ -2,7 +2,7 @@ import { openClient } from '../../src/auth/openClient';
 import { createMutation } from '../../src/sync/createMutation';
 import { buildLockedDecision } from '../../test/builders';
 import { buildHistory, buildLockedAfter } from '../../test/historyBuilders';
-import { advanceTime, renderApp, settle } from '../../test/renderApp';
+import { advanceTime, renderApp, flushUpdates } from '../../test/renderApp';
 import { renderDuringFirstPull } from '../../test/renderDuringFirstPull';
 
 function listSavedCounts(server) {
@@ -46,7 +46,7 @@ test("saves again when another device's close arrives", async () => {
 
   server.data.putDecision(buildLockedAfter(1));
   await advanceTime(1000);
-  await settle();
+  await flushUpdates();
 
   expect(listSavedCounts(server)).toEqual([5, 6]);
 });

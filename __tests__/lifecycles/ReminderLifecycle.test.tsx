@@ -9,7 +9,7 @@ import {
   buildLockedDecision,
   getDateIn,
 } from '../../test/builders';
-import { renderApp, settle } from '../../test/renderApp';
+import { renderApp, flushUpdates } from '../../test/renderApp';
 
 async function renderLocked({ hasApns = true, prepare, ...options } = {}) {
   const decision = buildLockedDecision();
@@ -86,7 +86,7 @@ describe('push token', () => {
     const { server, services, getToken } = await renderLocked();
 
     act(() => services.push.renewToken());
-    await settle();
+    await flushUpdates();
 
     expect(server.data.getUser().pushToken).toBe(getToken());
   });
@@ -105,7 +105,7 @@ describe('push token', () => {
 
     server.data.updateUser({ pushToken: null });
     await restart();
-    await settle();
+    await flushUpdates();
 
     expect(server.data.getUser().pushToken).toBe(getToken());
   });

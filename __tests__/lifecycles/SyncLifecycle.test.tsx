@@ -1,13 +1,18 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { buildLockedDecision, buildTask } from '../../test/builders';
-import { advanceTime, press, renderApp, settle } from '../../test/renderApp';
+import {
+  advanceTime,
+  press,
+  renderApp,
+  flushUpdates,
+} from '../../test/renderApp';
 
 afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 async function setFocused(isFocused) {
   act(() => focusManager.setFocused(isFocused));
-  await settle();
+  await flushUpdates();
 }
 
 async function renderAppWithTask() {
@@ -24,7 +29,7 @@ test('shows a change from another device without a user action', async () => {
   const { server } = await renderApp();
 
   server.data.putDecision(buildLockedDecision({ title: 'Hire Sam' }));
-  await settle();
+  await flushUpdates();
 
   expect(screen.getByText('Hire Sam')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildLockedDecision } from '../../test/builders';
 import { buildReadyDraft, buildTasks } from '../../test/decisionBuilders';
 import { holdLock, renderDecision, renderLock } from '../../test/decisionSteps';
-import { press, settle, typeText } from '../../test/renderApp';
+import { press, flushUpdates, typeText } from '../../test/renderApp';
 import { SUGGESTED_TITLES } from '../../test/server/coachingRoutes';
 
 const ROUTE = 'POST /decisions/:id/tasks/suggest';
@@ -12,7 +12,7 @@ function listTitles(app: Awaited<ReturnType<typeof renderLock>>) {
   return app.getServerDecision().tasks.map(task => task.title);
 }
 
-async function relock(openTaskCount: number) {
+async function relockDecision(openTaskCount: number) {
   const app = await renderLock(
     buildLockedDecision({
       status: 'reopened',
@@ -53,7 +53,7 @@ test('shows skeleton rows until the suggestions arrive', async () => {
   await holdLock();
   expect(screen.getByLabelText('Suggesting tasks')).toBeOnTheScreen();
   release();
-  await settle();
+  await flushUpdates();
 
   expect(screen.queryByLabelText('Suggesting tasks')).toBeNull();
 });
@@ -118,7 +118,7 @@ test('discards suggestions that arrive after a reopen', async () => {
   await press('Reopen');
 
   release();
-  await settle();
+  await flushUpdates();
 
   expect(app.getServerDecision()).toMatchObject({
     status: 'reopened',
@@ -127,13 +127,13 @@ test('discards suggestions that arrive after a reopen', async () => {
 });
 
 test('adds suggestions on a re-lock with 2 open tasks', async () => {
-  const app = await relock(2);
+  const app = await relockDecision(2);
 
   expect(listTitles(app)).toEqual(['Task 1', 'Task 2', ...SUGGESTED_TITLES]);
 });
 
 test('requests nothing on a re-lock with 3 open tasks', async () => {
-  const { server, getServerDecision } = await relock(3);
+  const { server, getServerDecision } = await relockDecision(3);
 
   expect(getServerDecision().status).toBe('locked');
   expect(server.listRequests(ROUTE)).toHaveLength(0);

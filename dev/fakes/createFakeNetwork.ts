@@ -3,8 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import type { Network } from '../../src/services/Network';
 import type { Transport } from '../../src/services/Transport';
 
-export type FakeNetwork = ReturnType<typeof createFakeNetwork>;
-
 /** An airplane-mode switch. */
 export function createFakeNetwork() {
   const state = createStore(() => ({ isOnline: true }));

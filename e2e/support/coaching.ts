@@ -35,7 +35,7 @@ export async function sendMessage(phone: Phone, text: string) {
 }
 
 /** Starts a decision from Home and answers until the coach is ready. Stays in the session. */
-export async function talkUntilReady(phone: Phone) {
+export async function sendMessagesUntilReady(phone: Phone) {
   await startDecision(phone);
   for (const answer of ANSWERS) {
     await sendMessage(phone, answer);

@@ -60,7 +60,7 @@ const PROFILES: Record<`${Speed}/${FollowThrough}/${Trigger}`, Profile> = {
   'steady/high/dialogue': {
     name: 'The Diplomat',
     description:
-      'You hear every side, settle it within the week, and keep your word.',
+      'You hear every side, flushUpdates it within the week, and keep your word.',
   },
   'steady/mid/evidence': {
     name: 'The Navigator',

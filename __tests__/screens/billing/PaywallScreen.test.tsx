@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { getTimestampIn } from '../../../test/builders';
-import { advanceTime, press, renderApp, settle } from '../../../test/renderApp';
+import {
+  advanceTime,
+  press,
+  renderApp,
+  flushUpdates,
+} from '../../../test/renderApp';
 
 const VERIFY = 'POST /billing/verify';
 const SUBSCRIPTION = {
@@ -97,7 +102,7 @@ describe('New decision without quota', () => {
     await advanceTime(2500);
 
     release();
-    await settle();
+    await flushUpdates();
 
     expectCoachingScreen();
   });
@@ -177,7 +182,7 @@ describe('Subscribe', () => {
     await press('Subscribe');
 
     act(billing.emitPurchase);
-    await settle();
+    await flushUpdates();
 
     expectCoachingScreen();
   });
@@ -224,7 +229,7 @@ describe('a paid purchase that is not verified yet', () => {
     await renderUnverifiedPurchase();
 
     await advanceTime(3 * 60_000);
-    await settle();
+    await flushUpdates();
 
     expectCoachingScreen();
   });
@@ -282,7 +287,7 @@ test('verifies a renewal in the background without claiming it', async () => {
   const app = await renderWithoutQuota();
 
   act(app.billing.emitPurchase);
-  await settle();
+  await flushUpdates();
 
   expect(screen.getByText('Pro')).toBeOnTheScreen();
   expect(listRestoreFlags(app)).toEqual([false]);

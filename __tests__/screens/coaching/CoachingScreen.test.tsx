@@ -14,7 +14,7 @@ import {
   sendMessage,
 } from '../../../test/coaching';
 import { buildReopenedDecision } from '../../../test/historyBuilders';
-import { press, settle, typeText } from '../../../test/renderApp';
+import { press, flushUpdates, typeText } from '../../../test/renderApp';
 import { READY_SUMMARY } from '../../../test/server/coachingRoutes';
 
 const getButton = (name: string) => screen.getByRole('button', { name });
@@ -257,7 +257,7 @@ describe('a change on another device', () => {
       await typeText('Message', 'One more thought');
 
       server.data.putDecision(buildDecision({ id: decision.id }));
-      await settle();
+      await flushUpdates();
 
       expect(
         screen.getByText(`This decision is now ${status}.`),
@@ -273,7 +273,7 @@ describe('a change on another device', () => {
     const { server, decision } = await renderSession();
     await typeText('Message', 'One more thought');
     server.data.deleteDecision(decision.id);
-    await settle();
+    await flushUpdates();
 
     await press('Use it in a new decision');
     await press('Send');

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderSession } from '../../../test/coaching';
-import { press, settle } from '../../../test/renderApp';
+import { press, flushUpdates } from '../../../test/renderApp';
 
 const REPORT_ROUTE = 'POST /messages/:id/report';
 
 async function longPress(label: string) {
   fireEvent(screen.getByLabelText(label), 'longPress');
-  await settle();
+  await flushUpdates();
 }
 
 test('copies a reply', async () => {

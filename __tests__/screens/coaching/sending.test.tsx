@@ -7,7 +7,12 @@ import {
   renderSession,
   sendMessage,
 } from '../../../test/coaching';
-import { advanceTime, press, settle, typeText } from '../../../test/renderApp';
+import {
+  advanceTime,
+  press,
+  flushUpdates,
+  typeText,
+} from '../../../test/renderApp';
 import { COACH_QUESTION } from '../../../test/server/coachingRoutes';
 import type { FakeServer } from '../../../test/server/createFakeServer';
 import { HttpError } from '../../../test/server/routing';
@@ -40,7 +45,7 @@ function holdRequests(server: FakeServer) {
   async function finish(settleRequest: () => void) {
     restore();
     settleRequest();
-    await settle();
+    await flushUpdates();
   }
   return {
     restore,
@@ -79,7 +84,7 @@ describe('a send', () => {
 
     fireEvent.press(button);
     fireEvent.press(button);
-    await settle();
+    await flushUpdates();
 
     expect(listSentIds(server)).toHaveLength(1);
   });
@@ -101,7 +106,7 @@ describe('a send', () => {
     expect(screen.queryByLabelText('The coach is thinking')).toBeNull();
 
     release();
-    await settle();
+    await flushUpdates();
 
     expect(screen.getAllByText(COACH_QUESTION)).toHaveLength(1);
   });

@@ -6,7 +6,12 @@ import {
   renderSession,
   sendMessage,
 } from '../../../test/coaching';
-import { advanceTime, press, settle, typeText } from '../../../test/renderApp';
+import {
+  advanceTime,
+  press,
+  flushUpdates,
+  typeText,
+} from '../../../test/renderApp';
 import { TRANSCRIPT } from '../../../test/server/coachingRoutes';
 
 const TRANSCRIBE_ROUTE = 'POST /transcribe';
@@ -16,19 +21,19 @@ const getMicrophone = () =>
   screen.getByRole('button', { name: /Record a message|Stop recording/ });
 const getTranscript = () => screen.getByLabelText('Transcript');
 
-async function touch(eventName: string, pageX = START_X) {
+async function fireTouchEvent(eventName: string, pageX = START_X) {
   fireEvent(getMicrophone(), eventName, { nativeEvent: { pageX } });
-  await settle();
+  await flushUpdates();
 }
 
-async function hold(durationMs: number) {
-  await touch('responderGrant');
+async function holdMicrophone(durationMs: number) {
+  await fireTouchEvent('responderGrant');
   await advanceTime(durationMs);
 }
 
-async function speak(durationMs = 1000) {
-  await hold(durationMs);
-  await touch('responderRelease');
+async function recordSpeech(durationMs = 1000) {
+  await holdMicrophone(durationMs);
+  await fireTouchEvent('responderRelease');
 }
 
 async function performAction(actionName: string) {
@@ -42,18 +47,18 @@ describe('recording', () => {
   test('shows the elapsed time', async () => {
     await renderSession();
 
-    await hold(3000);
+    await holdMicrophone(3000);
 
     expect(screen.getByRole('timer')).toHaveTextContent('0:03');
   });
 
   test('is cancelled by a slide to the left', async () => {
     const { server, services } = await renderSession();
-    await hold(1000);
+    await holdMicrophone(1000);
 
-    await touch('responderMove', START_X - 100);
+    await fireTouchEvent('responderMove', START_X - 100);
     expect(screen.getByText('Release to cancel')).toBeOnTheScreen();
-    await touch('responderRelease', START_X - 100);
+    await fireTouchEvent('responderRelease', START_X - 100);
 
     expect(server.listRequests(TRANSCRIBE_ROUTE)).toEqual([]);
     expect(services.recorder.state.getState().clipCount).toBe(0);
@@ -61,7 +66,7 @@ describe('recording', () => {
 
   test('stops by itself at 2:00', async () => {
     await renderSession();
-    await hold(119_000);
+    await holdMicrophone(119_000);
     expect(screen.getByRole('timer')).toHaveTextContent('1:59');
 
     await advanceTime(1000);
@@ -72,7 +77,7 @@ describe('recording', () => {
   test('shows "Hold to speak" after a short tap', async () => {
     await renderSession();
 
-    await speak(0);
+    await recordSpeech(0);
 
     expect(screen.getByText('Hold to speak')).toBeOnTheScreen();
   });
@@ -81,7 +86,7 @@ describe('recording', () => {
     const { server, services } = await renderSession();
     services.recorder.state.setState({ input: 'silence' });
 
-    await speak();
+    await recordSpeech();
 
     expect(screen.getByText("We didn't hear anything")).toBeOnTheScreen();
     expect(server.listRequests(TRANSCRIBE_ROUTE)).toEqual([]);
@@ -91,7 +96,7 @@ describe('recording', () => {
     const { services } = await renderSession();
     services.recorder.state.setState({ input: 'failure' });
 
-    await speak();
+    await recordSpeech();
 
     expect(screen.getByText(/Couldn't use the microphone/)).toBeOnTheScreen();
   });
@@ -99,7 +104,7 @@ describe('recording', () => {
   test('links to Settings when permission is denied', async () => {
     const { services } = await renderSession();
     services.recorder.state.setState({ answer: 'blocked' });
-    await speak();
+    await recordSpeech();
     expect(
       screen.getByText('Microphone access is off. You can still type.'),
     ).toBeOnTheScreen();
@@ -114,11 +119,11 @@ describe('recording', () => {
     let answerPrompt;
     services.recorder.requestPermission = () =>
       new Promise(resolve => (answerPrompt = resolve));
-    await touch('responderGrant');
-    await touch('responderTerminate');
+    await fireTouchEvent('responderGrant');
+    await fireTouchEvent('responderTerminate');
 
     answerPrompt('granted');
-    await settle();
+    await flushUpdates();
 
     expect(screen.queryByRole('timer')).toBeNull();
     expect(screen.getByText('Hold to speak')).toBeOnTheScreen();
@@ -146,19 +151,19 @@ describe('recording', () => {
   test('ends with a transcript when the app goes to the background', async () => {
     await renderSession();
     const addListener = jest.mocked(AppState.addEventListener).mockClear();
-    await hold(1000);
+    await holdMicrophone(1000);
 
     act(() =>
       addListener.mock.calls.forEach(([, listener]) => listener('background')),
     );
-    await settle();
+    await flushUpdates();
 
     expect(getTranscript()).toHaveDisplayValue(TRANSCRIPT);
   });
 
   test('ends with a transcript when the user leaves the screen', async () => {
     const { openSession } = await renderSession();
-    await hold(1000);
+    await holdMicrophone(1000);
 
     await press('Back');
     await openSession();
@@ -168,10 +173,10 @@ describe('recording', () => {
 
   test('is kept when the connection drops during it', async () => {
     const { setOnline } = await renderSession();
-    await hold(1000);
+    await holdMicrophone(1000);
 
     await setOnline(false);
-    await touch('responderRelease');
+    await fireTouchEvent('responderRelease');
     await setOnline(true);
     await press('Retry');
 
@@ -184,7 +189,7 @@ describe('transcription', () => {
     const { server } = await renderSession();
     server.delay(TRANSCRIBE_ROUTE);
 
-    await speak();
+    await recordSpeech();
 
     expect(screen.getByText('Transcribing…')).toBeOnTheScreen();
   });
@@ -192,7 +197,7 @@ describe('transcription', () => {
   test('deletes the clip after it succeeds', async () => {
     const { services } = await renderSession();
 
-    await speak();
+    await recordSpeech();
 
     expect(getTranscript()).toBeOnTheScreen();
     expect(services.recorder.state.getState().clipCount).toBe(0);
@@ -202,7 +207,7 @@ describe('transcription', () => {
     const { server } = await renderSession();
     server.intercept(TRANSCRIBE_ROUTE, () => ({ text: '' }));
 
-    await speak();
+    await recordSpeech();
 
     expect(screen.getByText("We didn't hear anything")).toBeOnTheScreen();
     expect(screen.queryByLabelText('Transcript')).toBeNull();
@@ -213,7 +218,7 @@ describe('transcription', () => {
     async buttonName => {
       const { server, services } = await renderSession();
       server.timeOut(TRANSCRIBE_ROUTE);
-      await speak();
+      await recordSpeech();
       expect(services.recorder.state.getState().clipCount).toBe(1);
 
       await press(buttonName);
@@ -226,7 +231,7 @@ describe('transcription', () => {
 describe('the transcript', () => {
   test('is sent as edited, with viaVoice', async () => {
     const { server } = await renderSession();
-    await speak();
+    await recordSpeech();
 
     await typeText('Transcript', 'Four hours a day.');
     await press('Send');
@@ -238,7 +243,7 @@ describe('the transcript', () => {
 
   test('does not mark the next typed message as viaVoice', async () => {
     const { server } = await renderSession();
-    await speak();
+    await recordSpeech();
     await press('Send');
 
     await sendMessage('Typed');
@@ -248,7 +253,7 @@ describe('the transcript', () => {
 
   test('survives a kill', async () => {
     const { restart, openSession } = await renderSession();
-    await speak();
+    await recordSpeech();
 
     await restart();
     await openSession();
@@ -259,7 +264,7 @@ describe('the transcript', () => {
   test('returns to its bubble after a failed send', async () => {
     const { server } = await renderSession();
     server.timeOut(MESSAGES_ROUTE);
-    await speak();
+    await recordSpeech();
 
     await press('Send');
 
@@ -271,7 +276,7 @@ describe('the transcript', () => {
     const text = 'a'.repeat(2100);
     server.intercept(TRANSCRIBE_ROUTE, () => ({ text }));
 
-    await speak();
+    await recordSpeech();
 
     expect(getTranscript()).toHaveDisplayValue(text);
     expect(screen.getByText('2,100 / 2,000')).toBeOnTheScreen();
@@ -280,7 +285,7 @@ describe('the transcript', () => {
 
   test('gives way to an empty field on Discard', async () => {
     await renderSession();
-    await speak();
+    await recordSpeech();
 
     await press('Discard');
 

@@ -7,7 +7,12 @@ import {
   performAccessibilityAction,
   renderDecision,
 } from '../../../test/decisionSteps';
-import { advanceTime, press, settle, typeText } from '../../../test/renderApp';
+import {
+  advanceTime,
+  press,
+  flushUpdates,
+  typeText,
+} from '../../../test/renderApp';
 
 async function renderTasks(tasks = buildTasks(2)) {
   const decision = buildLockedDecision({ tasks });
@@ -42,7 +47,7 @@ test('adds a task once when the button is pressed twice', async () => {
 
   fireEvent.press(button);
   fireEvent.press(button);
-  await settle();
+  await flushUpdates();
 
   expect(listServerTitles()).toEqual(['Task 1', 'Task 2', 'Call Sam']);
 });
@@ -113,7 +118,7 @@ test('hides a deleted task at once and sends the deletion when Undo expires', as
   expect(screen.queryByRole('checkbox', { name: 'Task 1' })).toBeNull();
   expect(listServerTitles()).toEqual(['Task 1', 'Task 2']);
   await advanceTime(TOAST_DURATION_MS);
-  await settle();
+  await flushUpdates();
 
   expect(listServerTitles()).toEqual(['Task 2']);
 });

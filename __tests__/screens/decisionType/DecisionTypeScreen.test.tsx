@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { formatDate } from '../../../src/utils/formatting';
 import { buildHistory, buildLockedAfter } from '../../../test/historyBuilders';
-import { press, renderApp, settle } from '../../../test/renderApp';
+import { press, renderApp, flushUpdates } from '../../../test/renderApp';
 import { renderDuringFirstPull } from '../../../test/renderDuringFirstPull';
 
 async function renderType(decisions, options) {
@@ -40,7 +40,7 @@ test('unlocks when the fifth close arrives from another device', async () => {
   const { server } = await renderType(buildHistory(4));
 
   server.data.putDecision(buildLockedAfter(1));
-  await settle();
+  await flushUpdates();
 
   expect(await screen.findByText('The Captain')).toBeOnTheScreen();
 });

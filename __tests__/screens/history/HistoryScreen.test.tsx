@@ -12,7 +12,12 @@ import {
   buildReopenedDecision,
   getTimestampAt,
 } from '../../../test/historyBuilders';
-import { press, renderApp, settle, typeText } from '../../../test/renderApp';
+import {
+  press,
+  renderApp,
+  flushUpdates,
+  typeText,
+} from '../../../test/renderApp';
 import { renderDuringFirstPull } from '../../../test/renderDuringFirstPull';
 
 async function renderHistory(decisions, options) {
@@ -162,7 +167,7 @@ describe('list', () => {
     await press('Reopened', 'radio');
 
     server.data.putDecision(buildClosedDecision({ title: 'End the lease' }));
-    await settle();
+    await flushUpdates();
 
     expect(await screen.findByText('End the lease')).toBeOnTheScreen();
   });

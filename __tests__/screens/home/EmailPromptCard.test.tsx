@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { LINKED_USER } from '../../../test/accountHelpers';
 import { buildDraft, buildLockedDecision } from '../../../test/builders';
-import { press, renderApp, settle } from '../../../test/renderApp';
+import { press, renderApp, flushUpdates } from '../../../test/renderApp';
 
 const queryCard = () => screen.queryByText(/a new phone .*starts empty/);
 
@@ -37,7 +37,7 @@ test('returns after a purchase', async () => {
   await press('Not now');
 
   act(services.billing.emitPurchase);
-  await settle();
+  await flushUpdates();
 
   expect(queryCard()).toBeOnTheScreen();
 });

@@ -9,7 +9,12 @@ import {
   renderDecision,
   renderLock,
 } from '../../../test/decisionSteps';
-import { advanceTime, press, settle, typeText } from '../../../test/renderApp';
+import {
+  advanceTime,
+  press,
+  flushUpdates,
+  typeText,
+} from '../../../test/renderApp';
 
 const ROCKET = '\u{1F680}';
 
@@ -94,7 +99,7 @@ test('locks once when the confirmation is pressed twice', async () => {
 
   fireEvent.press(button);
   fireEvent.press(button);
-  await settle();
+  await flushUpdates();
 
   const types = server
     .listRequests('POST /sync')

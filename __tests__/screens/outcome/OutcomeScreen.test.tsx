@@ -6,7 +6,7 @@ import {
   getDateIn,
 } from '../../../test/builders';
 import { renderDecision } from '../../../test/decisionSteps';
-import { press, settle, typeText } from '../../../test/renderApp';
+import { press, flushUpdates, typeText } from '../../../test/renderApp';
 
 async function renderOutcome(fields: Partial<Decision> = {}) {
   const app = await renderDecision(
@@ -60,7 +60,7 @@ test('sends one close when Save is pressed twice', async () => {
 
   fireEvent.press(button);
   fireEvent.press(button);
-  await settle();
+  await flushUpdates();
 
   const closes = server
     .listRequests('POST /sync')

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { returnToForeground } from '../../../test/appState';
 import { buildLockedDecision, buildTask } from '../../../test/builders';
-import { press, renderApp, settle } from '../../../test/renderApp';
+import { press, renderApp, flushUpdates } from '../../../test/renderApp';
 
 /** Renders the detail of a decision with the task "Call Sam", at 10:05 on 10 February. */
 export async function renderTask({ task = {}, calendar = {} } = {}) {
@@ -19,7 +19,7 @@ export async function renderTask({ task = {}, calendar = {} } = {}) {
   });
   const { server, services } = app;
   act(() => services.localNotifications.pressReminder(decision.id));
-  await settle();
+  await flushUpdates();
 
   const getDecision = () => server.data.getDecision(decision.id);
   return {
