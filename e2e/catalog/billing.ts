@@ -21,6 +21,14 @@ export const visitBilling: Journey = async (phone, inspect) => {
   await phone.setFakeState('billing', { purchaseResult: 'failure' });
   await getButton('Subscribe').click();
   await inspect('purchase-failed', getText(/^The store couldn't complete/));
+  await phone.setFakeState('billing', { purchaseResult: 'cancel' });
+  await getButton('Subscribe').click();
+  await inspect('purchase-cancelled', getText(/^Purchase cancelled/));
+  await getButton('Restore').click();
+  await inspect('nothing-to-restore', getText(/^Nothing to restore/));
+  await phone.setFakeState('billing', { purchaseResult: 'pending' });
+  await getButton('Subscribe').click();
+  await inspect('purchase-pending', getText(/^Your purchase is waiting/));
   await goBack(phone);
 
   await getButton('Settings').click();

@@ -60,8 +60,19 @@ export const visitRecovery: Journey = async (phone, inspect) => {
   await closeDecisionOnServer(phone, 'End the agency retainer');
   await inspect('changed-elsewhere', getText('Already closed'));
 
+  await page.evaluate(() =>
+    environment.fakes.localNotifications.pressReminder(crypto.randomUUID()),
+  );
+  await inspect('missing-decision', getText("This decision isn't here"));
+
   await loseCredentials(phone);
   await inspect('lost-account', getText('This phone lost its account'));
+
+  await page.evaluate(() => {
+    environment.services.device.getInfo = () => null;
+  });
+  await getButton('Settings').click();
+  await inspect('crash', getText('Something went wrong'));
 
   await page.evaluate(() =>
     environment.services.keyValueStorage.setMany({ version: 'corrupt' }),
