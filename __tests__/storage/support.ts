@@ -24,7 +24,11 @@ export async function openDatabase(changes = {}) {
   const storage = createMemoryStorage();
   const database = await openLocalDatabase(storage);
   await database.storePage(buildPage(1, changes), [], 0);
-  const readAfterRestart = async () => (await openLocalDatabase(storage)).get();
+  async function readAfterRestart() {
+    const restarted = await openLocalDatabase(storage);
+    await restarted.loadDeferredDecisions();
+    return restarted.get();
+  }
   return { storage, database, readAfterRestart };
 }
 

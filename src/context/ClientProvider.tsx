@@ -7,7 +7,7 @@ import {
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useErrorBoundary } from 'react-error-boundary';
-import { type Client, openClient } from '../auth/openClient';
+import { type Client, StorageOpenError, openClient } from '../auth/openClient';
 import { ClientContext } from './ClientContext';
 import { useServices } from './ServicesContext';
 
@@ -18,7 +18,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Renders its children once the stored data is loaded, so their first frame shows it. */
+/** Renders its children once the data of their first frame is loaded, then loads the rest. */
 export function ClientProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const { showBoundary } = useErrorBoundary();
@@ -28,6 +28,12 @@ export function ClientProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     openClient(services).then(setClient, showBoundary);
   }, [services, showBoundary]);
+
+  useEffect(() => {
+    client?.database
+      .loadDeferredDecisions()
+      .catch(error => showBoundary(new StorageOpenError(error)));
+  }, [client, showBoundary]);
 
   useEffect(
     () =>

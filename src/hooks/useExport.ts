@@ -43,6 +43,7 @@ async function loadDataExport(
   database: LocalDatabase,
   now: Date,
 ): Promise<DataExport> {
+  await database.loadDeferredDecisions();
   const { records, values, rejections } = database.get();
   const conversations = await database.loadConversations([
     ...records.decisions.keys(),

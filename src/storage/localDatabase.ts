@@ -17,6 +17,7 @@ import {
   isDeviceKey,
   isRecordKey,
   loadStoredData,
+  readDecisions,
   readEntries,
   removeEntries,
   writeEntries,
@@ -26,6 +27,8 @@ import type { ValueKey } from './valueKeys';
 export type LocalState = StoredData & {
   /** What screens show: `serverRecords` with the outbox applied on top. */
   records: Records;
+  /** The stored decisions that `loadDeferredDecisions` has yet to add to the records. */
+  deferredDecisionIds: ReadonlySet<string>;
   /** Increments when the records are dropped, which makes responses in flight obsolete. */
   generation: number;
   /** Increments when any stored conversation changes. */
@@ -56,12 +59,29 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
     state.set(next);
   }
 
-  /** Runs `write` after all earlier writes. A failure is published, then rethrown. */
+  /** The caller holds `mutex`. */
+  async function readDeferredDecisions(): Promise<void> {
+    const { serverRecords, deferredDecisionIds } = state.get();
+    if (deferredDecisionIds.size > 0) {
+      const deferred = await readDecisions(storage, [...deferredDecisionIds]);
+      const decisions = new Map([...serverRecords.decisions, ...deferred]);
+      publish({
+        serverRecords: { ...serverRecords, decisions },
+        deferredDecisionIds: new Set(),
+      });
+    }
+  }
+
+  /**
+   * Runs `write` after all earlier writes, with every decision in memory. A failure is published,
+   * then rethrown.
+   */
   function runWrite(
     write: (current: LocalState) => Promise<void>,
   ): Promise<void> {
     return mutex.runExclusive(async () => {
       try {
+        await readDeferredDecisions();
         await write(state.get());
       } catch (error) {
         publish({ writeFailureCount: state.get().writeFailureCount + 1 });
@@ -87,6 +107,9 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
   return {
     get: state.get,
     subscribe: state.subscribe,
+
+    /** Resolves once every stored decision is in the records. */
+    loadDeferredDecisions: () => mutex.runExclusive(readDeferredDecisions),
 
     /** Appends to the outbox, except ids already there. Screens see a mutation once it is stored. */
     enqueue: (mutations: readonly Mutation[]) =>

@@ -1,6 +1,7 @@
 import { createRejection, needsExplanation } from '../domain/rejection';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import type { Message, MutationResult, SyncPage } from '../types/records';
+import { selectPreloadedIds } from './preloadedDecisions';
 import {
   KEYS,
   PREFIXES,
@@ -45,6 +46,7 @@ export async function writePage(
   await writeEntries(storage, {
     ...entries,
     [KEYS.user]: user,
+    [KEYS.preloadedIds]: selectPreloadedIds([...decisions.values()]),
     [KEYS.rejections]: rejections,
     [KEYS.outbox]: outbox,
     [KEYS.position]: position,

@@ -15,6 +15,8 @@ export const KEYS = {
   outbox: 'outbox',
   rejections: 'rejections',
   position: 'position',
+  /** The decisions to read before the first frame. Without this key, all are read. */
+  preloadedIds: 'preloadedIds',
 };
 
 export const PREFIXES = {
@@ -94,11 +96,21 @@ export async function removeEntries(
   }
 }
 
+function isPerDecisionKey(key: string): boolean {
+  return (
+    key.startsWith(PREFIXES.decision) || key.startsWith(PREFIXES.conversation)
+  );
+}
+
+function isValueKey(key: string): boolean {
+  return (
+    key.startsWith(PREFIXES.userValue) || key.startsWith(PREFIXES.deviceValue)
+  );
+}
+
 export function isRecordKey(key: string): boolean {
   return (
-    key === KEYS.user ||
-    key.startsWith(PREFIXES.decision) ||
-    key.startsWith(PREFIXES.conversation)
+    key === KEYS.user || key === KEYS.preloadedIds || isPerDecisionKey(key)
   );
 }
 
@@ -107,14 +119,26 @@ export function isDeviceKey(key: string): boolean {
   return key === KEYS.version || key.startsWith(PREFIXES.deviceValue);
 }
 
-/** Reads everything except conversations, which screens load on demand. */
+export async function readDecisions(
+  storage: KeyValueStorage,
+  decisionIds: readonly string[],
+): Promise<Map<string, Decision>> {
+  const entries = await readEntries<Decision>(
+    storage,
+    decisionIds.map(id => PREFIXES.decision + id),
+  );
+  return new Map([...entries.values()].map(record => [record.id, record]));
+}
+
+/** Reads what the first frame needs: no conversation, and only the preloaded decisions. */
 export async function loadStoredData(
   storage: KeyValueStorage,
-): Promise<StoredData> {
-  const keys = (await storage.getAllKeys()).filter(
-    key => !key.startsWith(PREFIXES.conversation),
+): Promise<StoredData & { deferredDecisionIds: ReadonlySet<string> }> {
+  const keys = await storage.getAllKeys();
+  const entries = await readEntries<unknown>(
+    storage,
+    keys.filter(key => !isPerDecisionKey(key)),
   );
-  const entries = await readEntries<unknown>(storage, keys);
   const getEntry = <Value>(key: string, defaultValue: Value) =>
     (entries.get(key) ?? defaultValue) as Value;
 
@@ -127,23 +151,19 @@ export async function loadStoredData(
     );
   }
 
-  const decisions = new Map<string, Decision>();
-  const values = new Map<string, unknown>();
-  for (const [key, value] of entries) {
-    if (key.startsWith(PREFIXES.decision)) {
-      decisions.set(key.slice(PREFIXES.decision.length), value as Decision);
-    } else if (
-      key.startsWith(PREFIXES.userValue) ||
-      key.startsWith(PREFIXES.deviceValue)
-    ) {
-      values.set(key, value);
-    }
-  }
+  const decisionIds = keys
+    .filter(key => key.startsWith(PREFIXES.decision))
+    .map(key => key.slice(PREFIXES.decision.length));
+  const decisions = await readDecisions(
+    storage,
+    getEntry(KEYS.preloadedIds, decisionIds),
+  );
   return {
     serverRecords: { user: getEntry(KEYS.user, null), decisions },
+    deferredDecisionIds: new Set(decisionIds.filter(id => !decisions.has(id))),
     outbox: getEntry(KEYS.outbox, []),
     rejections: getEntry(KEYS.rejections, []),
     position: getEntry(KEYS.position, INITIAL_POSITION),
-    values,
+    values: new Map([...entries].filter(([key]) => isValueKey(key))),
   };
 }

@@ -43,6 +43,7 @@ async function openDevice(apiBaseUrl: string) {
     /** Replaces the client with one that knows only what was stored. */
     async restart() {
       device.client = await openClient(services);
+      await device.client.database.loadDeferredDecisions();
     },
 
     async dispatch(input) {

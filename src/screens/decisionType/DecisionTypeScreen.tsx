@@ -15,7 +15,7 @@ import {
 } from '../../domain/decisionType';
 import { formatShareText } from '../../domain/decisionTypeText';
 import { useClock } from '../../hooks/useClock';
-import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
+import { useIsLoadingDecisions } from '../../hooks/useIsLoadingDecisions';
 import { useLocalState } from '../../hooks/useLocalState';
 import { useDecisions } from '../../hooks/useRecords';
 import { formatDay } from '../../utils/formatting';
@@ -27,7 +27,7 @@ const TITLE = 'Decision type';
 
 export function DecisionTypeScreen() {
   const closedDecisions = useDecisions(isClosed);
-  const isLoading = useIsFirstPullPending();
+  const isLoading = useIsLoadingDecisions();
   const type = useMemo(
     () => (isLoading ? null : computeDecisionType(closedDecisions)),
     [closedDecisions, isLoading],

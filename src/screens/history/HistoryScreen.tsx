@@ -7,7 +7,7 @@ import { Screen, ScrollScreen } from '../../components/Screen';
 import { isClosed } from '../../domain/decision';
 import { isInHistory } from '../../domain/history';
 import { searchDecisions } from '../../domain/search';
-import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
+import { useIsLoadingDecisions } from '../../hooks/useIsLoadingDecisions';
 import { useDecisions } from '../../hooks/useRecords';
 import type { Decision } from '../../types/records';
 import {
@@ -29,7 +29,7 @@ const FILTERS = [
 
 export function HistoryScreen() {
   const decisions = useDecisions(isInHistory);
-  const isLoading = useIsFirstPullPending();
+  const isLoading = useIsLoadingDecisions();
   if (!isLoading && decisions.length > 0) {
     // A close resets the filter, search and scroll position, which could each hide its row.
     const closedCount = decisions.filter(isClosed).length;

@@ -10,6 +10,7 @@ import { type Lock, compareDeadlines } from '../../domain/decision';
 import { formatPlan } from '../../domain/quota';
 import { useClock } from '../../hooks/useClock';
 import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
+import { useIsLoadingDecisions } from '../../hooks/useIsLoadingDecisions';
 import { useLocalState } from '../../hooks/useLocalState';
 import { useLocks, useUser } from '../../hooks/useRecords';
 import { useStartDecision } from '../../hooks/useStartDecision';
@@ -82,7 +83,7 @@ function PlanBadge() {
 
 function HomeEmptyState() {
   const startDecision = useStartDecision();
-  const isLoading = useIsFirstPullPending();
+  const isLoading = useIsLoadingDecisions();
   const hasHistory = useLocalState(state => state.records.decisions.size > 0);
   if (isLoading) {
     return <HomeSkeleton />;

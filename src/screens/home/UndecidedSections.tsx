@@ -5,6 +5,7 @@ import { DeleteDraftSheet } from '../../components/DeleteDraftSheet';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useHasDeferredDecisions } from '../../hooks/useHasDeferredDecisions';
 import { useStartDecision } from '../../hooks/useStartDecision';
 import type { UndecidedItem } from './useUndecidedItems';
 
@@ -14,6 +15,7 @@ const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete draft' }];
 export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
   const navigation = useNavigation();
   const startDecision = useStartDecision();
+  const hasDeferredDecisions = useHasDeferredDecisions();
   const [isIdleListOpen, setIsIdleListOpen] = useState(false);
   const [decisionIdToDelete, setDecisionIdToDelete] = useState<string | null>(
     null,
@@ -63,7 +65,7 @@ export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
           <ListRow
             icon="archive-outline"
             title="Set aside"
-            value={String(idleItems.length)}
+            value={hasDeferredDecisions ? undefined : String(idleItems.length)}
             aria-expanded={isIdleListOpen}
             accessory={
               <Icon

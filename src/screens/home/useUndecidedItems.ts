@@ -34,10 +34,11 @@ export function useUndecidedItems(): UndecidedItem[] {
   const decisions = useDecisions(isUndecided);
   const isFocused = useIsFocused();
   const unsentDrafts = useLocalState(
-    ({ values, records }) =>
+    ({ values, records, deferredDecisionIds }) =>
       listMessageDrafts(values).filter(
         draft =>
           !records.decisions.has(draft.decisionId) &&
+          !deferredDecisionIds.has(draft.decisionId) &&
           normalizeText(draft.text) !== '',
       ),
     // Each keystroke of a first message changes its draft, on a screen above Home.
