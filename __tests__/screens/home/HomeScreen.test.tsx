@@ -50,6 +50,19 @@ test('shows the next open task after a tick', async () => {
   expect(screen.getByRole('checkbox', { name: 'Sign' })).not.toBeChecked();
 });
 
+test('keeps a task on its card after it is ticked a second time', async () => {
+  const tasks = [buildTask({ title: 'Call Sam' }), buildTask()];
+  await renderApp({ decisions: [buildLockedDecision({ tasks })] });
+  await press('Call Sam', 'checkbox');
+  await press('Call Sam', 'checkbox');
+  await advanceTime(500);
+
+  await press('Call Sam', 'checkbox');
+  await advanceTime(500);
+
+  expect(screen.getByRole('checkbox', { name: 'Call Sam' })).toBeChecked();
+});
+
 test('offers Log outcome for an overdue decision', async () => {
   await renderApp({
     decisions: [buildLockedDecision({ deadline: getDateIn(-2) })],

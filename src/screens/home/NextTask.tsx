@@ -9,17 +9,18 @@ const CONFIRMATION_MS = 900;
 /** The first open task. Once ticked it stays briefly, so a double tap cannot tick the next. */
 export function NextTask({ decision }: { decision: Decision }) {
   const setTaskDone = useSetTaskDone();
-  const [tickedTaskId, setTickedTaskId] = useState<string | null>(null);
+  // A new object for each press, so that each press restarts the timer.
+  const [lastPress, setLastPress] = useState<{ taskId: string } | null>(null);
 
   useEffect(() => {
-    if (tickedTaskId) {
-      const timer = setTimeout(() => setTickedTaskId(null), CONFIRMATION_MS);
+    if (lastPress) {
+      const timer = setTimeout(() => setLastPress(null), CONFIRMATION_MS);
       return () => clearTimeout(timer);
     }
-  }, [tickedTaskId]);
+  }, [lastPress]);
 
   const task = decision.tasks.find(
-    ({ id, done }) => id === tickedTaskId || !done,
+    ({ id, done }) => id === lastPress?.taskId || !done,
   );
   if (!task) {
     return null;
@@ -30,7 +31,7 @@ export function NextTask({ decision }: { decision: Decision }) {
       role="checkbox"
       aria-checked={task.done}
       onPress={() => {
-        setTickedTaskId(task.id);
+        setLastPress({ taskId: task.id });
         setTaskDone(task, !task.done);
       }}
     >
