@@ -3,13 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, load_only
 
 from firmday.accounts.models import User
-from firmday.accounts.users import lock_user
 from firmday.clock import get_current_time
 from firmday.decisions.models import Decision, DecisionStatus, DeletedDecision
 from firmday.reminders.push_tokens import lock_token_holders
@@ -29,7 +28,7 @@ from firmday.sync.mutations import (
     UpdateUser,
 )
 from firmday.sync.reminder_changes import get_reminder_state, update_reminders
-from firmday.sync.results import record_mutations, record_rejection
+from firmday.sync.results import lock_user_and_record_mutations, record_rejection
 from firmday.sync.schemas import MutationResult
 from firmday.sync.user_changes import save_decision_type, update_user
 from firmday.versioning import allocate_version
@@ -38,7 +37,8 @@ Batch = Sequence[Mutation | InvalidMutation]
 
 SELECT_DECISIONS = select(Decision).where(
     Decision.user_id == bindparam("user_id"),
-    Decision.id == any_(bindparam("decision_ids", type_=ARRAY(Uuid))),
+    # PostgreSQL keeps the plan of an IN list, but plans `= ANY(array)` again for each short array.
+    Decision.id.in_(bindparam("decision_ids")),
 )
 SELECT_FOR_TRANSITIONS = SELECT_DECISIONS.options(
     joinedload(Decision.tasks), joinedload(Decision.reopens), joinedload(Decision.outcome)
@@ -56,8 +56,8 @@ async def push_mutations(
     async with session.begin():
         if tokens := get_push_tokens(batch):
             await lock_token_holders(session, user_id, tokens)
-        user = await lock_user(session, user_id)
-        codes = await record_mutations(session, user_id, [mutation.id for mutation in batch])
+        mutation_ids = [mutation.id for mutation in batch]
+        user, codes = await lock_user_and_record_mutations(session, user_id, mutation_ids)
         decisions = await load_decisions(session, user_id, batch)
         reminder_state = get_reminder_state(user, decisions)
         for mutation in batch:
