@@ -18,7 +18,7 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase
 
 # No request holds a connection while it waits for another service, so a few keep one core busy.
-POOL_SIZE = 10
+POOL_SIZE = 5
 CONNECTION_TIMEOUT_SECONDS = 10
 # The timeout releases the row locks of a process whose host vanished during a transaction.
 SESSION_OPTIONS = "-c timezone=UTC -c idle_in_transaction_session_timeout=60s"
@@ -50,7 +50,7 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(database_url: str, **options: Any) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url),
         # Keeps users' text out of the messages of database errors.
@@ -60,6 +60,14 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         # An overflow connection is closed after one use, and opening one costs several requests.
         max_overflow=0,
         connect_args={"connect_timeout": CONNECTION_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
+        **options,
+    )
+
+
+def create_autocommit_engine(database_url: str) -> AsyncEngine:
+    """Return an engine for reads. Without BEGIN and ROLLBACK, a statement takes one round trip."""
+    return create_database_engine(
+        database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
     )
 
 

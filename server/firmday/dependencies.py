@@ -7,11 +7,11 @@ from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
 from firmday.accounts.errors import InvalidTokenError
-from firmday.accounts.tokens import decode_token
+from firmday.accounts.tokens import verify_token
 from firmday.integrations.container import Integrations
 from firmday.settings import Settings
 
@@ -24,11 +24,6 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 async def get_integrations(connection: HTTPConnection) -> Integrations:
     integrations: Integrations = connection.app.state.integrations
     return integrations
-
-
-async def get_engine(connection: HTTPConnection) -> AsyncEngine:
-    engine: AsyncEngine = connection.app.state.engine
-    return engine
 
 
 async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
@@ -52,7 +47,6 @@ async def get_client_address(request: Request) -> str:
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppIntegrations = Annotated[Integrations, Depends(get_integrations)]
-DatabaseEngine = Annotated[AsyncEngine, Depends(get_engine)]
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
 ClientAddress = Annotated[str, Depends(get_client_address)]
 BearerCredentials = Annotated[
@@ -64,7 +58,7 @@ async def get_user_id(credentials: BearerCredentials, request: Request) -> UUID:
     """Verify the token only. A service detects a deleted user when it reads the user's row."""
     if credentials is None:
         raise InvalidTokenError("the Authorization header has no bearer token")
-    return decode_token(credentials.credentials, request.app.state.settings.token_secret)
+    return verify_token(credentials.credentials, request.app.state.settings.token_secret)
 
 
 async def get_optional_user_id(credentials: BearerCredentials, request: Request) -> UUID | None:

@@ -13,7 +13,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from firmday.accounts.errors import InvalidTokenError
 from firmday.accounts.models import User
-from firmday.accounts.tokens import decode_token
+from firmday.accounts.tokens import verify_token
 from firmday.database import SessionFactory
 from firmday.dependencies import AppSettings
 from firmday.schemas import Schema
@@ -69,7 +69,7 @@ async def authenticate_socket(websocket: WebSocket, settings: Settings) -> UUID 
         if message["type"] == "websocket.disconnect":
             raise WebSocketDisconnect(message["code"])
         token = Authentication.model_validate_json(message.get("text") or "").token
-        return decode_token(token, settings.token_secret)
+        return verify_token(token, settings.token_secret)
     except (TimeoutError, ValidationError, InvalidTokenError):
         return None
 

@@ -36,9 +36,8 @@ SELECT_VERSIONS = (
 
 
 async def pull_changes(engine: AsyncEngine, user_id: UUID, since: int) -> SyncPage:
+    """`engine` is in autocommit mode: most pulls find nothing new and need no transaction."""
     async with engine.connect() as connection:
-        # Most pulls find nothing new. Without BEGIN and ROLLBACK, they take one round trip.
-        await connection.execution_options(isolation_level="AUTOCOMMIT")
         result = await connection.execute(SELECT_LAST_VERSION, {"user_id": user_id})
         last_version, epoch = result.first() or await raise_missing_user(connection, user_id)
         page = SyncPage(cursor=since, has_more=False, epoch=epoch, changes=Changes())

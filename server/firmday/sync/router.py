@@ -1,8 +1,8 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 
-from firmday.dependencies import AppIntegrations, DatabaseEngine, DatabaseSession, UserId
+from firmday.dependencies import AppIntegrations, DatabaseSession, UserId
 from firmday.sync import events, pull, push
 from firmday.sync.schemas import MutationBatch, MutationResults, SyncPage
 
@@ -15,15 +15,15 @@ router.include_router(events.router)
 
 @router.get("/sync")
 async def pull_changes(
+    request: Request,
     response: Response,
     user_id: UserId,
-    engine: DatabaseEngine,
     since: Annotated[int, Query(ge=0, lt=2**53)] = 0,
 ) -> SyncPage:
     """Return at most 500 records whose version is above `since`."""
     # A phone's HTTP cache would repeat an empty page, and keep records after a sign-out.
     response.headers["Cache-Control"] = "no-store"
-    return await pull.pull_changes(engine, user_id, since)
+    return await pull.pull_changes(request.app.state.pull_engine, user_id, since)
 
 
 @router.post("/sync", max_body_size=MAX_BATCH_BYTES)

@@ -1,6 +1,7 @@
 import asyncio
 import secrets
 from datetime import timedelta
+from uuid import uuid4
 
 import httpx2
 import pytest
@@ -9,7 +10,8 @@ from jose import jwt
 from pydantic import SecretStr
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
-from firmday.accounts.tokens import encode_token
+from firmday.accounts.errors import InvalidTokenError
+from firmday.accounts.tokens import encode_token, verify_token
 from tests.support.device import get_error
 
 PROXY = "10.0.0.1"
@@ -98,6 +100,19 @@ async def test_address_that_a_client_prepends_through_the_proxy_is_ignored(sign_
 async def test_token_expires_after_180_days(device):
     with time_machine.travel(timedelta(days=180, minutes=1)):
         assert get_error(await device.post("/auth/refresh")) == (401, "invalid_token")
+
+
+async def test_token_expires_after_it_was_accepted(device):
+    await device.get_user()
+    with time_machine.travel(timedelta(days=180, minutes=1)):
+        assert get_error(await device.post("/auth/refresh")) == (401, "invalid_token")
+
+
+def test_accepted_token_is_rejected_with_another_secret():
+    token = encode_token(uuid4(), SecretStr("a" * 32))
+    verify_token(token, SecretStr("a" * 32))
+    with pytest.raises(InvalidTokenError):
+        verify_token(token, SecretStr("b" * 32))
 
 
 async def test_refreshed_token_outlasts_the_first(device):
