@@ -67,7 +67,7 @@ async def recheck_subscription(
         await subscriptions.save_outage(session, subscription.store, subscription.id)
     else:
         if state.id == subscription.id:
-            await subscriptions.save_recheck(session, subscription.store, state)
+            await subscriptions.save_recheck(session, subscription, state)
         else:
             # The App Store answers per customer, who now has a different subscription.
             await subscriptions.save_rejection(session, subscription.store, subscription.id)

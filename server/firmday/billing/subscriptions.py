@@ -89,9 +89,13 @@ async def save_purchase(
     return caller
 
 
-async def save_recheck(session: AsyncSession, store: StoreName, state: StoreSubscription) -> None:
-    async with edit_subscriptions(session, store, list_affected_ids(state)) as stored:
-        if subscription := stored.get(state.id):
+async def save_recheck(
+    session: AsyncSession, claimed: Subscription, state: StoreSubscription
+) -> None:
+    """Ignore `state` if a verification, which may know of a newer purchase, rescheduled the row."""
+    async with edit_subscriptions(session, claimed.store, list_affected_ids(state)) as stored:
+        subscription = stored.get(state.id)
+        if subscription and subscription.next_check_at == claimed.next_check_at:
             await apply_state(session, subscription, state, stored)
 
 

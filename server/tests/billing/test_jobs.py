@@ -57,6 +57,21 @@ async def test_recovered_payment_restores_pro(device, store, expires_at, run_job
     assert await get_pro_expiry(device) == expected
 
 
+async def test_purchase_during_a_recheck_keeps_pro(device, store, expires_at, run_job_after):
+    store.set_subscription("a", remaining=None)
+
+    async def answer_after_purchase(purchase_token):
+        del store.verify_purchase
+        expired_state = store.answers[purchase_token]
+        store.set_subscription("a", PERIOD)
+        await post_purchase(device, "a")
+        return expired_state
+
+    store.verify_purchase = answer_after_purchase
+    await run_job_after(PERIOD)
+    assert (await device.get_user())["isPro"] is True
+
+
 async def test_outage_mid_period_changes_nothing(device, store, expires_at, run_job_after):
     store.answers["a"] = OUTAGE
     await run_job_after(timedelta(days=1))
