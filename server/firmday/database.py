@@ -20,8 +20,13 @@ from sqlalchemy.orm import DeclarativeBase
 # No request holds a connection while it waits for another service, so a few keep one core busy.
 POOL_SIZE = 5
 CONNECTION_TIMEOUT_SECONDS = 10
-# The timeout releases the row locks of a process whose host vanished during a transaction.
-SESSION_OPTIONS = "-c timezone=UTC -c idle_in_transaction_session_timeout=60s"
+SESSION_OPTIONS = (
+    "-c timezone=UTC"
+    # Releases the row locks of a process whose host vanished during a transaction.
+    " -c idle_in_transaction_session_timeout=60s"
+    # The reminder job holds row locks while APNs answers. Their waiters must not fill the pool.
+    " -c lock_timeout=5s"
+)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 

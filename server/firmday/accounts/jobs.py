@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from firmday.accounts.models import EmailCode
 from firmday.clock import get_current_time
@@ -17,8 +17,15 @@ async def purge_expired_codes(session_factory: SessionFactory, _: Integrations) 
 
 async def purge_expired_counters(session_factory: SessionFactory, _: Integrations) -> None:
     async with session_factory.begin() as session:
-        is_expired = RateLimitCounter.expires_at <= get_current_time()
-        await session.execute(delete(RateLimitCounter).where(is_expired))
+        expired_keys = (
+            select(RateLimitCounter.key_hash)
+            .where(RateLimitCounter.expires_at <= get_current_time())
+            # A request locks several counters in another order, so waiting could deadlock.
+            .with_for_update(skip_locked=True)
+        )
+        await session.execute(
+            delete(RateLimitCounter).where(RateLimitCounter.key_hash.in_(expired_keys))
+        )
 
 
 JOBS = [

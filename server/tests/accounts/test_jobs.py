@@ -26,3 +26,12 @@ async def test_purges_all_counters_but_the_daily_one(auth, session_factory, inte
     with time_machine.travel(timedelta(hours=1)):
         await purge_expired_counters(session_factory, integrations)
     assert await count_rows(session_factory, RateLimitCounter) == 1
+
+
+async def test_purge_skips_locked_counters(auth, connection, session_factory, integrations):
+    await auth.request_code()
+    expected = await count_rows(session_factory, RateLimitCounter)
+    with time_machine.travel(timedelta(days=2)), connection.transaction():
+        connection.execute("SELECT FROM rate_limit_counters FOR UPDATE")
+        await purge_expired_counters(session_factory, integrations)
+    assert await count_rows(session_factory, RateLimitCounter) == expected

@@ -13,6 +13,7 @@ from tests.support.builders import (
     create_draft,
     create_locked_decision,
 )
+from tests.support.device import get_error
 
 CREATED_AT = datetime(2026, 1, 1, tzinfo=UTC)
 
@@ -193,3 +194,12 @@ async def test_timestamp_of_a_clock_ahead_is_clamped_to_now(session_factory, dev
 
 async def test_timestamp_of_a_clock_behind_is_clamped_to_the_last_action(session_factory, device):
     assert await lock_at(session_factory, device, "2020-01-01T00:00:00Z") == CREATED_AT
+
+
+async def test_push_fails_while_another_transaction_keeps_the_user_locked(connection, device):
+    with connection.transaction():
+        connection.execute("SELECT FROM users FOR UPDATE")
+
+        response = await device.post("/sync", {"mutations": []})
+
+    assert get_error(response) == (503, "database_unavailable")
