@@ -82,13 +82,12 @@ describe('after a restart', () => {
     expect([...database.get().records.decisions.values()]).toEqual(locks);
   });
 
-  test('applies the outbox to a deferred decision', async () => {
+  test('preloads a decision that the outbox changes', async () => {
     const decisions = buildLocks();
     const { storage, database } = await openDatabase({ decisions });
     await database.enqueue([buildCreateTask(decisions[24])]);
-    const restarted = await openLocalDatabase(storage);
 
-    await restarted.loadDeferredDecisions();
+    const restarted = await openLocalDatabase(storage);
 
     expect(
       restarted.get().records.decisions.get(decisions[24].id).tasks,

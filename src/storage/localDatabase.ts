@@ -63,7 +63,7 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
   async function readDeferredDecisions(): Promise<void> {
     const { serverRecords, deferredDecisionIds } = state.get();
     if (deferredDecisionIds.size > 0) {
-      const deferred = await readDecisions(storage, [...deferredDecisionIds]);
+      const deferred = await readDecisions(storage, deferredDecisionIds);
       const decisions = new Map([...serverRecords.decisions, ...deferred]);
       publish({
         serverRecords: { ...serverRecords, decisions },

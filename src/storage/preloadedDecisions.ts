@@ -7,7 +7,7 @@ import {
 } from '../domain/decision';
 import type { Decision } from '../types/records';
 
-/** More than a screen holds. A device with no longer list reads all its decisions at once. */
+/** More than a screen holds. If no list exceeds this count, no decision is deferred. */
 const PRELOAD_COUNT_PER_LIST = 20;
 
 /**

@@ -121,11 +121,11 @@ export function isDeviceKey(key: string): boolean {
 
 export async function readDecisions(
   storage: KeyValueStorage,
-  decisionIds: readonly string[],
+  decisionIds: ReadonlySet<string>,
 ): Promise<Map<string, Decision>> {
   const entries = await readEntries<Decision>(
     storage,
-    decisionIds.map(id => PREFIXES.decision + id),
+    [...decisionIds].map(id => PREFIXES.decision + id),
   );
   return new Map([...entries.values()].map(record => [record.id, record]));
 }
@@ -154,14 +154,17 @@ export async function loadStoredData(
   const decisionIds = keys
     .filter(key => key.startsWith(PREFIXES.decision))
     .map(key => key.slice(PREFIXES.decision.length));
-  const decisions = await readDecisions(
-    storage,
-    getEntry(KEYS.preloadedIds, decisionIds),
-  );
+  const outbox = getEntry<Mutation[]>(KEYS.outbox, []);
+  // An unsent mutation can move its decision to the top of Home.
+  const preloadedIds = new Set([
+    ...getEntry(KEYS.preloadedIds, decisionIds),
+    ...outbox.flatMap(item => ('decisionId' in item ? [item.decisionId] : [])),
+  ]);
+  const decisions = await readDecisions(storage, preloadedIds);
   return {
     serverRecords: { user: getEntry(KEYS.user, null), decisions },
     deferredDecisionIds: new Set(decisionIds.filter(id => !decisions.has(id))),
-    outbox: getEntry(KEYS.outbox, []),
+    outbox,
     rejections: getEntry(KEYS.rejections, []),
     position: getEntry(KEYS.position, INITIAL_POSITION),
     values: new Map([...entries].filter(([key]) => isValueKey(key))),

@@ -5,7 +5,7 @@ import { DeleteDraftSheet } from '../../components/DeleteDraftSheet';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
-import { useHasDeferredDecisions } from '../../hooks/useHasDeferredDecisions';
+import { useIsLoadingDecisions } from '../../hooks/useIsLoadingDecisions';
 import { useStartDecision } from '../../hooks/useStartDecision';
 import type { UndecidedItem } from './useUndecidedItems';
 
@@ -15,7 +15,7 @@ const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete draft' }];
 export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
   const navigation = useNavigation();
   const startDecision = useStartDecision();
-  const hasDeferredDecisions = useHasDeferredDecisions();
+  const isLoading = useIsLoadingDecisions();
   const [isIdleListOpen, setIsIdleListOpen] = useState(false);
   const [decisionIdToDelete, setDecisionIdToDelete] = useState<string | null>(
     null,
@@ -65,7 +65,7 @@ export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
           <ListRow
             icon="archive-outline"
             title="Set aside"
-            value={hasDeferredDecisions ? undefined : String(idleItems.length)}
+            value={isLoading ? undefined : String(idleItems.length)}
             aria-expanded={isIdleListOpen}
             accessory={
               <Icon
@@ -91,6 +91,7 @@ export function UndecidedSections({ items }: { items: UndecidedItem[] }) {
 /** The rows are in the footer of Home's list, which mounts all of them, so their number is limited. */
 function usePagination(items: UndecidedItem[]) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const isLoading = useIsLoadingDecisions();
   const hiddenCount = items.length - visibleCount;
   return {
     visibleItems: items.slice(0, visibleCount),
@@ -98,7 +99,7 @@ function usePagination(items: UndecidedItem[]) {
       <ListRow
         icon="dots-horizontal"
         title="Show more"
-        value={hiddenCount.toLocaleString()}
+        value={isLoading ? undefined : hiddenCount.toLocaleString()}
         accessory={null}
         onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
       />
