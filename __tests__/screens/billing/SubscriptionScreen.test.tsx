@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getTimestampIn } from '../../../test/builders';
 import { press, renderApp } from '../../../test/renderApp';
+import { renderDuringFirstPull } from '../../../test/renderDuringFirstPull';
 
 async function renderSubscription(user = {}) {
   const app = await renderApp({ user });
@@ -13,6 +14,16 @@ test('shows the remaining quota on the free plan', async () => {
   await renderSubscription({ decisionsStarted: 1 });
 
   expect(screen.getByText(/2 of 3 free decisions left/)).toBeOnTheScreen();
+});
+
+test('shows no plan until the first pull has ended', async () => {
+  await renderDuringFirstPull([]);
+  await press('Settings');
+
+  await press(/Subscription/);
+
+  expect(screen.getByLabelText('Loading your plan')).toBeOnTheScreen();
+  expect(screen.queryByText('Free plan')).toBeNull();
 });
 
 test('says when Pro ended', async () => {

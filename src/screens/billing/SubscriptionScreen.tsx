@@ -1,14 +1,19 @@
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { CardGroup } from '../../components/Card';
+import { Card, CardGroup } from '../../components/Card';
+import { FirstPullOfflineBanner } from '../../components/FirstPullOfflineBanner';
 import { StackHeader } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
 import { useServices } from '../../context/ServicesContext';
 import { FREE_DECISION_COUNT, getRemainingQuota } from '../../domain/quota';
 import { useHasPro } from '../../hooks/useHasPro';
+import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useUser } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/types';
+import { LAYOUT } from '../../theme/layout';
 import type { User } from '../../types/records';
 import { formatDate } from '../../utils/formatting';
 import { PromptCard } from '../account/PromptCard';
@@ -36,23 +41,28 @@ export function SubscriptionScreen({
   const openUrl = useOpenUrl();
   const user = useUser();
   const isPro = useHasPro();
+  const isLoading = useIsFirstPullPending();
   const { notice, runningAction, isBlocked, runAction } = usePurchaseFlow();
   return (
     <ScrollScreen header={<StackHeader title="Subscription" />}>
-      <PromptCard
-        title={isPro ? 'Firmday Pro' : 'Free plan'}
-        description={describePlan(user, isPro)}
-      >
-        {!isPro && (
-          <Button
-            label="Get Pro"
-            isCompact
-            onPress={() =>
-              navigation.navigate('Paywall', { next: 'previousScreen' })
-            }
-          />
-        )}
-      </PromptCard>
+      {isLoading ? (
+        <PlanSkeleton />
+      ) : (
+        <PromptCard
+          title={isPro ? 'Firmday Pro' : 'Free plan'}
+          description={describePlan(user, isPro)}
+        >
+          {!isPro && (
+            <Button
+              label="Get Pro"
+              isCompact
+              onPress={() =>
+                navigation.navigate('Paywall', { next: 'previousScreen' })
+              }
+            />
+          )}
+        </PromptCard>
+      )}
       <CardGroup>
         <ListRow
           icon="open-in-new"
@@ -75,3 +85,21 @@ export function SubscriptionScreen({
     </ScrollScreen>
   );
 }
+
+function PlanSkeleton() {
+  return (
+    <>
+      <FirstPullOfflineBanner />
+      <View accessible role="progressbar" aria-label="Loading your plan">
+        <Card style={styles.skeleton}>
+          <Skeleton width="40%" height={20} />
+          <Skeleton width="85%" />
+        </Card>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: LAYOUT.gap },
+});

@@ -7,12 +7,10 @@ import { TabHeader } from '../../components/Header';
 import { Screen, useScrollContentStyle } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { type Lock, compareDeadlines } from '../../domain/decision';
-import { formatPlan } from '../../domain/quota';
-import { useClock } from '../../hooks/useClock';
-import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
 import { useIsLoadingDecisions } from '../../hooks/useIsLoadingDecisions';
 import { useLocalState } from '../../hooks/useLocalState';
-import { useLocks, useUser } from '../../hooks/useRecords';
+import { usePlanLabel } from '../../hooks/usePlanLabel';
+import { useLocks } from '../../hooks/useRecords';
 import { useStartDecision } from '../../hooks/useStartDecision';
 import { LAYOUT } from '../../theme/layout';
 import { EmailPromptCard } from './EmailPromptCard';
@@ -76,9 +74,8 @@ function renderCard({ item }: { item: Lock }) {
 }
 
 function PlanBadge() {
-  const user = useUser();
-  const plan = useClock(now => formatPlan(user, now));
-  return useIsFirstPullPending() ? null : <Badge label={plan} />;
+  const label = usePlanLabel();
+  return label ? <Badge label={label} /> : null;
 }
 
 function HomeEmptyState() {

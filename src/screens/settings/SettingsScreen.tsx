@@ -2,11 +2,8 @@ import { CardGroup } from '../../components/Card';
 import { StackHeader } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
-import { formatPlan } from '../../domain/quota';
-import { useClock } from '../../hooks/useClock';
-import { useIsFirstPullPending } from '../../hooks/useIsFirstPullPending';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { useUser } from '../../hooks/useRecords';
+import { usePlanLabel } from '../../hooks/usePlanLabel';
 import type { ScreenProps } from '../../navigation/types';
 import { AccountCard } from './AccountCard';
 import { AppearanceRow } from './AppearanceRow';
@@ -16,9 +13,7 @@ import { SyncStatusLine } from './SyncStatusLine';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const openUrl = useOpenUrl();
-  const user = useUser();
-  const isLoading = useIsFirstPullPending();
-  const plan = useClock(now => formatPlan(user, now));
+  const planLabel = usePlanLabel();
   return (
     <ScrollScreen header={<StackHeader title="Settings" />}>
       <AccountCard />
@@ -26,7 +21,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ListRow
           icon="star-four-points-outline"
           title="Subscription"
-          value={isLoading ? undefined : plan}
+          value={planLabel}
           onPress={() => navigation.navigate('Subscription')}
         />
         <RemindersRow />
