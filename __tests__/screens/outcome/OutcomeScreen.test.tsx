@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Decision } from '../../../src/types/records';
+import { returnToForeground } from '../../../test/appState';
 import {
   buildClosedDecision,
   buildLockedDecision,
@@ -38,6 +39,17 @@ test('shows the chosen option when there is no prediction', async () => {
   expect(
     screen.getByText('You chose: $49 for new customers only'),
   ).toBeOnTheScreen();
+});
+
+test('keeps only the note of a form that was filled in for an earlier lock', async () => {
+  const { server, getServerDecision } = await renderOutcome();
+  await fillForm('Ran out of time');
+
+  server.data.putDecision({ ...getServerDecision(), lockId: 'next-lock' });
+  await returnToForeground();
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  expect(screen.getByDisplayValue('Ran out of time')).toBeOnTheScreen();
 });
 
 test('closes the decision and leads to Record', async () => {

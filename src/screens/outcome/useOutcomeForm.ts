@@ -12,9 +12,17 @@ type OutcomeForm = {
   note: string;
 };
 
+type StoredForm = OutcomeForm & { lockId?: string | null };
+
 export type OutcomeFieldName = keyof OutcomeForm;
 
 const EMPTY_FORM: OutcomeForm = { result: null, value: null, note: '' };
+
+/** Answers about an earlier lock are dropped. The note stays, since the user typed it. */
+function restoreForm(stored: StoredForm, lockId: string | null): OutcomeForm {
+  const isOutdated = stored.lockId !== undefined && stored.lockId !== lockId;
+  return isOutdated ? { ...EMPTY_FORM, note: stored.note } : stored;
+}
 
 type Callbacks = {
   onInvalid(fieldName: OutcomeFieldName): void;
@@ -26,9 +34,11 @@ export function useOutcomeForm(
   { onInvalid, onSaved }: Callbacks,
 ) {
   const { haptics } = useServices();
-  const [form = EMPTY_FORM, setForm] = useLocalValue(
-    buildUserKey<OutcomeForm>(`outcomeForm/${decision.id}`),
+  const { lockId } = decision;
+  const [storedForm, setForm] = useLocalValue(
+    buildUserKey<StoredForm>(`outcomeForm/${decision.id}`),
   );
+  const form = restoreForm(storedForm ?? EMPTY_FORM, lockId);
   const [hasAttempted, setHasAttempted] = useState(false);
   const { isSubmitted, submit } = useSubmission();
   const { result, value, note } = form;
@@ -52,7 +62,7 @@ export function useOutcomeForm(
     const isStored = await submit({
       type: 'closeDecision',
       decisionId: decision.id,
-      lockId: decision.lockId,
+      lockId,
       result,
       value,
       note: normalizeText(note),
@@ -68,7 +78,8 @@ export function useOutcomeForm(
     form,
     isSubmitted,
     saveOutcome,
-    update: (changes: Partial<OutcomeForm>) => setForm({ ...form, ...changes }),
+    update: (changes: Partial<OutcomeForm>) =>
+      setForm({ ...form, ...changes, lockId }),
     /** An empty field shows its error only after an attempt to save. */
     getError: (name: OutcomeFieldName) =>
       hasAttempted || form[name] ? errors[name] : null,
