@@ -144,6 +144,16 @@ test('sends a pending deletion when the screen is left', async () => {
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
+test('ends Undo when a done task is opened again', async () => {
+  const doneTask = buildTask({ title: 'Sign', done: true });
+  await renderTasks([...buildTasks(6), doneTask]);
+  await deleteTask('Task 1');
+
+  await press('Sign', 'checkbox');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('undoes only the latest of two deletions', async () => {
   const { listServerTitles } = await renderTasks();
   await performAccessibilityAction('Edit Task 1', 'Delete');

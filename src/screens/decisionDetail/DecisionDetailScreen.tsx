@@ -87,7 +87,7 @@ function DecisionDetail({ storedDecision }: { storedDecision: Decision }) {
           <TaskSection
             decision={decision}
             onDelete={deleteTask}
-            onEditorOpen={commitDeletion}
+            commitDeletion={commitDeletion}
           />
         )}
         <ReasoningCard decision={decision} />

@@ -17,9 +17,15 @@ type TaskListProps = {
   decision: Decision;
   onEdit(task: Task): void;
   onDelete(task: Task): void;
+  onToggle(task: Task): void;
 };
 
-export function TaskList({ decision, onEdit, onDelete }: TaskListProps) {
+export function TaskList({
+  decision,
+  onEdit,
+  onDelete,
+  onToggle,
+}: TaskListProps) {
   const dispatch = useDispatch();
   // A dropped row must stay where it is while its mutation is being stored.
   const [reorderedTasks, setReorderedTasks] = useState<Task[] | null>(null);
@@ -59,6 +65,7 @@ export function TaskList({ decision, onEdit, onDelete }: TaskListProps) {
           index={index}
           onEdit={() => onEdit(item)}
           onDelete={() => onDelete(item)}
+          onToggle={() => onToggle(item)}
           onMove={toIndex => moveTask(index, toIndex)}
         />
       )}

@@ -11,7 +11,6 @@ import { formatTaskSchedule } from '../../domain/schedule';
 import { getOpenTaskLimitError } from '../../domain/tasks';
 import { useClock } from '../../hooks/useClock';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useSetTaskDone } from '../../hooks/useSetTaskDone';
 import type { Colors } from '../../theme/colors';
 import { LAYOUT } from '../../theme/layout';
 import type { Decision, Task } from '../../types/records';
@@ -27,6 +26,7 @@ type TaskRowProps = {
   index: number;
   onEdit(): void;
   onDelete(): void;
+  onToggle(): void;
   onMove(toIndex: number): void;
 };
 
@@ -36,11 +36,11 @@ export function TaskRow({
   index,
   onEdit,
   onDelete,
+  onToggle,
   onMove,
 }: TaskRowProps) {
   const styles = useThemedStyles(createStyles);
   const { haptics } = useServices();
-  const setTaskDone = useSetTaskDone();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const isCrowded =
@@ -64,7 +64,7 @@ export function TaskRow({
     if (limitError) {
       showToast({ message: limitError });
     } else {
-      setTaskDone(task, !task.done);
+      onToggle();
     }
   }
 
@@ -111,7 +111,7 @@ export function TaskRow({
           </Touchable>
           {!task.done && (
             <View style={isStacked && styles.secondLine}>
-              <ScheduleControl task={task} decision={decision} />
+              <ScheduleControl task={task} deadline={decision.deadline} />
             </View>
           )}
         </View>
@@ -157,7 +157,6 @@ function createStyles(colors: Colors) {
     secondLine: {
       alignItems: 'flex-start',
       marginTop: -12,
-
       paddingBottom: 4,
       pointerEvents: 'box-none',
     },

@@ -8,6 +8,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Touchable } from '../../components/Touchable';
 import { countDoneTasks } from '../../domain/decision';
 import { getTaskLimitError } from '../../domain/tasks';
+import { useSetTaskDone } from '../../hooks/useSetTaskDone';
 import { useTaskSuggestion } from '../../hooks/useTaskSuggestion';
 import { LAYOUT } from '../../theme/layout';
 import type { Decision, Task } from '../../types/records';
@@ -19,24 +20,33 @@ import { SuggestionFailure, SuggestionSkeleton } from './TaskSuggestionStates';
 type TaskSectionProps = {
   decision: Decision;
   onDelete(task: Task): void;
-  onEditorOpen(): void;
+  /** Called before an action that can add an open task, after which Undo could exceed the limit. */
+  commitDeletion(): void;
 };
 
 export function TaskSection({
   decision,
   onDelete,
-  onEditorOpen,
+  commitDeletion,
 }: TaskSectionProps) {
   const { status, retry } = useTaskSuggestion(decision.id);
+  const setTaskDone = useSetTaskDone();
   const [editor, setEditor] = useState<TaskEditor>({ task: null, key: 0 });
   const [isEditorOpen, setIsEditorOpen] = useState(false);
   const limitError = getTaskLimitError(decision);
   const hasCapacity = limitError === null;
 
   function openEditor(task: Task | null) {
-    onEditorOpen();
+    commitDeletion();
     setEditor({ task, key: editor.key + 1 });
     setIsEditorOpen(true);
+  }
+
+  function toggleTask(task: Task) {
+    if (task.done) {
+      commitDeletion();
+    }
+    setTaskDone(task, !task.done);
   }
 
   return (
@@ -46,7 +56,12 @@ export function TaskSection({
         <SuggestionFailure isOffline={status === 'offline'} onRetry={retry} />
       )}
       <Card style={styles.card}>
-        <TaskList decision={decision} onEdit={openEditor} onDelete={onDelete} />
+        <TaskList
+          decision={decision}
+          onEdit={openEditor}
+          onDelete={onDelete}
+          onToggle={toggleTask}
+        />
         <View style={styles.inset}>
           {hasCapacity && status === 'pending' && <SuggestionSkeleton />}
           {hasCapacity ? (

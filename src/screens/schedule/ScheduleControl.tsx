@@ -2,20 +2,16 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { isClosed } from '../../domain/decision';
 import { LAYOUT } from '../../theme/layout';
-import type { Decision, Task } from '../../types/records';
+import type { Task } from '../../types/records';
 import { ScheduleSheet } from './ScheduleSheet';
 import { useScheduleSheet } from './useScheduleSheet';
 
-type ScheduleControlProps = { task: Task; decision: Decision };
+type ScheduleControlProps = { task: Task; deadline: string | null };
 
-/** The trailing control of a task's row, with the sheet that it opens. */
-export function ScheduleControl({ task, decision }: ScheduleControlProps) {
+/** The trailing control of an open task's row, with the sheet that it opens. */
+export function ScheduleControl({ task, deadline }: ScheduleControlProps) {
   const sheet = useScheduleSheet(task);
-  if (task.done || isClosed(decision)) {
-    return null;
-  }
   const isScheduled = task.scheduledAt !== null;
   return (
     <>
@@ -31,7 +27,7 @@ export function ScheduleControl({ task, decision }: ScheduleControlProps) {
           <Badge label="Schedule" />
         )}
       </Touchable>
-      <ScheduleSheet task={task} deadline={decision.deadline} sheet={sheet} />
+      <ScheduleSheet task={task} deadline={deadline} sheet={sheet} />
     </>
   );
 }
