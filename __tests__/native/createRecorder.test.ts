@@ -1,6 +1,6 @@
 import { AudioManager, FileFormat } from 'react-native-audio-api';
 import BlobUtil from 'react-native-blob-util';
-import { check, PERMISSIONS, request } from 'react-native-permissions';
+import { PERMISSIONS, request } from 'react-native-permissions';
 import { createRecorder } from '../../src/native/createRecorder';
 import { setPlatform } from './support';
 
@@ -44,12 +44,12 @@ beforeEach(() => {
 test.each([
   ['ios', PERMISSIONS.IOS.MICROPHONE],
   ['android', PERMISSIONS.ANDROID.RECORD_AUDIO],
-])('reads the microphone permission of %s', async (os, expected) => {
+])('requests the microphone permission of %s', async (os, expected) => {
   setPlatform(os);
-  check.mockImplementationOnce(async permission =>
+  request.mockImplementationOnce(async permission =>
     permission === expected ? 'denied' : 'unavailable',
   );
-  expect(await createRecorder().getPermission()).toBe('denied');
+  expect(await createRecorder().requestPermission()).toBe('denied');
 });
 
 test('resolves the answer to the permission prompt', async () => {

@@ -1,13 +1,15 @@
 import type { ContextOptions } from 'date-fns';
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  minutesInDay,
+} from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
 
 export const MAX_DEADLINE_DAYS = 365;
-
-const MINUTE_MS = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
 
 export type Urgency = 'normal' | 'dueSoon' | 'overdue';
 
@@ -38,15 +40,15 @@ export function getUrgency(deadlineInstant: Date, now: number): Urgency {
   if (remainingMs <= 0) {
     return 'overdue';
   }
-  return remainingMs < MINUTES_PER_DAY * MINUTE_MS ? 'dueSoon' : 'normal';
+  return remainingMs < millisecondsInDay ? 'dueSoon' : 'normal';
 }
 
 /** Returns "4d 6h left" or "Overdue 2d". Every unit is floored. */
 export function formatCountdown(deadlineInstant: Date, now: number): string {
   const totalMinutes = Math.floor(
-    Math.abs(deadlineInstant.getTime() - now) / MINUTE_MS,
+    Math.abs(deadlineInstant.getTime() - now) / millisecondsInMinute,
   );
-  const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
+  const days = Math.floor(totalMinutes / minutesInDay);
   const hours = Math.floor(totalMinutes / 60) % 24;
   const minutes = totalMinutes % 60;
   if (getUrgency(deadlineInstant, now) === 'overdue') {

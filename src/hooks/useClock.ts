@@ -1,8 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-
-const MINUTE_MS = 60_000;
 
 function subscribeToMinutes(listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
@@ -11,7 +10,7 @@ function subscribeToMinutes(listener: () => void): () => void {
     timer = setTimeout(() => {
       listener();
       scheduleTick();
-    }, MINUTE_MS - (Date.now() % MINUTE_MS) + 1);
+    }, millisecondsInMinute - (Date.now() % millisecondsInMinute) + 1);
   }
   scheduleTick();
   const subscription = AppState.addEventListener('change', listener);

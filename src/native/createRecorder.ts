@@ -6,7 +6,7 @@ import {
   FilePreset,
 } from 'react-native-audio-api';
 import BlobUtil from 'react-native-blob-util';
-import { check, PERMISSIONS, request } from 'react-native-permissions';
+import { PERMISSIONS, request } from 'react-native-permissions';
 import type { AudioClip, Recorder } from '../services/Recorder';
 import { toPermissionStatus } from './toPermissionStatus';
 
@@ -82,7 +82,6 @@ export function createRecorder(): Recorder {
   const getRecorder = () => (sharedRecorder ??= new AudioRecorder());
 
   return {
-    getPermission: async () => toPermissionStatus(await check(permission)),
     requestPermission: async () =>
       toPermissionStatus(await request(permission)),
     async start(onLevel) {

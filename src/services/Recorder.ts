@@ -8,8 +8,6 @@ export type AudioClip = {
 };
 
 export interface Recorder {
-  /** Reads the microphone permission without a prompt. */
-  getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** `onLevel` receives the RMS amplitude, from 0 to 1, about ten times a second. */
   start(onLevel: (level: number) => void): Promise<void>;
