@@ -12,6 +12,21 @@ test('opens a closed decision from a search in Record', async ({ phone }) => {
   await expect(phone.getText('You chose')).toBeVisible();
 });
 
+test('counts a long record whole after an offline restart', async ({
+  phone,
+}) => {
+  await phone.start();
+  await phone.seed({ scenario: 'history', closedCount: 70 });
+  await phone.openTab('Record');
+  await expect(phone.getText(/^Acted on \d+ of 70/)).toBeVisible();
+  await phone.setOnline(false);
+
+  await phone.restart();
+  await phone.openTab('Record');
+
+  await expect(phone.getText(/^Acted on \d+ of 70/)).toBeVisible();
+});
+
 test('exports the synced decisions with their conversations while offline', async ({
   phone,
 }) => {

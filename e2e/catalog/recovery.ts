@@ -103,5 +103,8 @@ export const visitFirstPull: Journey = async (phone, inspect) => {
   await phone.openTab('Type');
   await phone.setOnline(false);
   await inspect('type-offline', phone.page.getByRole('alert'));
+  await getButton('Settings').click();
+  await getButton(/Subscription/).click();
+  await inspect('plan-offline', getSkeleton(phone, 'Loading your plan'));
   await failRequests();
 };
