@@ -12,7 +12,7 @@ import { ServicesContext } from './src/context/ServicesContext';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import type { Services } from './src/services/Services';
 
-export type AppProps = { services: Services };
+type AppProps = { services: Services };
 
 export function App({ services }: AppProps) {
   return (

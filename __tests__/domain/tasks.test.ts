@@ -9,12 +9,12 @@ import { buildTasks } from '../../test/decisionBuilders';
 
 const TITLES = ['Draft', 'Review', 'Send'];
 
-function suggest(decision: Decision) {
+function buildSuggestions(decision: Decision) {
   return buildSuggestedTaskMutations(decision as LockedDecision, TITLES);
 }
 
 function listIds(decision: Decision) {
-  return suggest(decision).flatMap(({ id, taskId }) => [id, taskId]);
+  return buildSuggestions(decision).flatMap(({ id, taskId }) => [id, taskId]);
 }
 
 test('derives the same ids for the same lock', () => {
@@ -31,15 +31,15 @@ test('derives distinct ids for each index and each lock', () => {
 
 test('adds nothing when the lock already has a suggested task', () => {
   const decision = buildLockedDecision();
-  const tasks = [buildTask({ id: suggest(decision)[1].taskId })];
+  const tasks = [buildTask({ id: buildSuggestions(decision)[1].taskId })];
 
-  expect(suggest({ ...decision, tasks })).toEqual([]);
+  expect(buildSuggestions({ ...decision, tasks })).toEqual([]);
 });
 
 test('adds suggestions only up to 6 open tasks', () => {
   const tasks = [...buildTasks(4), buildTask({ done: true })];
 
-  const actual = suggest(buildLockedDecision({ tasks }));
+  const actual = buildSuggestions(buildLockedDecision({ tasks }));
 
   expect(actual.map(({ title }) => title)).toEqual(['Draft', 'Review']);
 });
@@ -47,7 +47,7 @@ test('adds suggestions only up to 6 open tasks', () => {
 test('skips a suggestion that repeats an existing title', () => {
   const tasks = [buildTask({ title: 'review' })];
 
-  const actual = suggest(buildLockedDecision({ tasks }));
+  const actual = buildSuggestions(buildLockedDecision({ tasks }));
 
   expect(actual.map(({ title }) => title)).toEqual(['Draft', 'Send']);
 });

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { PermissionStatus } from '../../src/services/common';
 
-export type PermissionState = {
+type PermissionState = {
   /** How the simulated user answers the system prompt. */
   answer: 'granted' | 'blocked';
   wasAsked: boolean;

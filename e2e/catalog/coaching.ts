@@ -21,7 +21,7 @@ async function startRecording(phone: Phone) {
 }
 
 /** Holds the microphone button for at least a second, and leaves it pressed. */
-async function speak(phone: Phone) {
+async function recordClip(phone: Phone) {
   await startRecording(phone);
   await expect(phone.page.getByRole('timer')).not.toHaveText('0:00');
 }
@@ -64,7 +64,7 @@ export const visitVoice: Journey = async (phone, inspect) => {
   await sendMessage(phone, ANSWERS[0]);
 
   const failRequests = await suspendRequests(phone, '**/transcribe');
-  await speak(phone);
+  await recordClip(phone);
   await inspect('recording', page.getByRole('timer'));
   await page.mouse.up();
   await inspect('transcribing', getText('Transcribing…'));
@@ -75,7 +75,7 @@ export const visitVoice: Journey = async (phone, inspect) => {
   await getButton('Discard').click();
 
   await phone.setFakeState('recorder', { input: 'silence' });
-  await speak(phone);
+  await recordClip(phone);
   await page.mouse.up();
   await inspect('silence', getText("We didn't hear anything"));
 

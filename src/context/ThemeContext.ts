@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 import { type Colors, darkColors, lightColors } from '../theme/colors';
 
-export type Theme = { colors: Colors; isDark: boolean };
+type Theme = { colors: Colors; isDark: boolean };
 export type AppearancePreference = 'system' | 'light' | 'dark';
 
 const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };

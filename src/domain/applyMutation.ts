@@ -20,7 +20,7 @@ export type Records = {
 
 export type DecisionMutation = Extract<Mutation, { decisionId: string }>;
 
-export type ChangeRejection =
+type ChangeRejection =
   | 'stale_lock'
   | 'invalid_status'
   | 'invalid_deadline'

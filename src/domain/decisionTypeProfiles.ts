@@ -1,6 +1,6 @@
 import type { Axes, FollowThrough, Speed, Trigger } from './decisionType';
 
-export type Profile = { name: string; description: string };
+type Profile = { name: string; description: string };
 
 const PROFILES: Record<`${Speed}/${FollowThrough}/${Trigger}`, Profile> = {
   'fast/high/evidence': {

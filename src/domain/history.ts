@@ -2,7 +2,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import type { Decision } from '../types/records';
 import { isClosed } from './decision';
 
-export type HistoryMonth = { monthStart: Date; decisions: Decision[] };
+type HistoryMonth = { monthStart: Date; decisions: Decision[] };
 
 export function isReopened(decision: Decision): boolean {
   return decision.status === 'reopened';

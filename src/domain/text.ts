@@ -9,7 +9,7 @@ export const TEXT_LIMITS = {
   message: { name: 'message', min: 1, max: 2000 },
 } as const;
 
-export type TextFieldName = keyof typeof TEXT_LIMITS;
+type TextFieldName = keyof typeof TEXT_LIMITS;
 
 // A pair, or a lone surrogate. With the u flag, Babel's output also matches the preceding character.
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useClient } from '../context/ClientContext';
 import { type MutationInput, createMutation } from '../sync/createMutation';
 
-export type Dispatch = (...inputs: MutationInput[]) => Promise<boolean>;
+type Dispatch = (...inputs: MutationInput[]) => Promise<boolean>;
 
 /**
  * Returns the function through which screens change data. It resolves true once the mutations are

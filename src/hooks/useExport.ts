@@ -20,7 +20,7 @@ const FORMATS = {
   },
 };
 
-export type ExportFormat = keyof typeof FORMATS;
+type ExportFormat = keyof typeof FORMATS;
 
 /** Returns a mutation that hands the device's data to the share sheet as one file. */
 export function useExport() {

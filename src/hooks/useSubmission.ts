@@ -3,7 +3,7 @@ import type { MutationInput } from '../sync/createMutation';
 import { useDispatch } from './useDispatch';
 
 /**
- * Dispatches a form's mutation at most once per mount. `submit` resolves false for a repeated
+ * Dispatches a form's mutation at most once per mount. `submitMutation` resolves false for a repeated
  * press, and after a storage failure, which allows another attempt.
  */
 export function useSubmission() {
@@ -11,7 +11,7 @@ export function useSubmission() {
   const isSubmittedRef = useRef(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  async function submit(input: MutationInput): Promise<boolean> {
+  async function submitMutation(input: MutationInput): Promise<boolean> {
     if (isSubmittedRef.current) {
       return false;
     }
@@ -23,5 +23,5 @@ export function useSubmission() {
     return isStored;
   }
 
-  return { isSubmitted, submit };
+  return { isSubmitted, submitMutation };
 }

@@ -11,7 +11,7 @@ import { createMutation } from '../sync/createMutation';
 import { useLocalState } from './useLocalState';
 import { useLocalValue } from './useLocalValue';
 
-export type TaskSuggestionStatus = 'idle' | 'pending' | 'offline' | 'failed';
+type TaskSuggestionStatus = 'idle' | 'pending' | 'offline' | 'failed';
 
 /** Runs the decision's stored suggestion request, if any. All callers share one server call. */
 export function useTaskSuggestion(decisionId: string): {

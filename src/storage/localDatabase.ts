@@ -51,7 +51,7 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
     writeFailureCount: 0,
   });
 
-  function publish(changes: Partial<LocalState>): void {
+  function publishChanges(changes: Partial<LocalState>): void {
     const next = { ...state.get(), ...changes };
     if (changes.serverRecords) {
       next.records = applyMutations(next.serverRecords, next.outbox);
@@ -65,7 +65,7 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
     if (deferredDecisionIds.size > 0) {
       const deferred = await readDecisions(storage, deferredDecisionIds);
       const decisions = new Map([...serverRecords.decisions, ...deferred]);
-      publish({
+      publishChanges({
         serverRecords: { ...serverRecords, decisions },
         deferredDecisionIds: new Set(),
       });
@@ -84,7 +84,9 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
         await readDeferredDecisions();
         await write(state.get());
       } catch (error) {
-        publish({ writeFailureCount: state.get().writeFailureCount + 1 });
+        publishChanges({
+          writeFailureCount: state.get().writeFailureCount + 1,
+        });
         throw error;
       }
     });
@@ -119,7 +121,10 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
         const outbox = [...current.outbox, ...added];
         await writeEntries(storage, { [KEYS.outbox]: outbox });
         // Without a replay, the decisions of earlier mutations keep their identity.
-        publish({ outbox, records: applyMutations(current.records, added) });
+        publishChanges({
+          outbox,
+          records: applyMutations(current.records, added),
+        });
       }),
 
     /** Ignores a page that was requested in an earlier `generation`. */
@@ -137,7 +142,7 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
           const { messages, deletedDecisionIds } = page.changes;
           const revisionStep =
             messages.length + deletedDecisionIds.length > 0 ? 1 : 0;
-          publish({
+          publishChanges({
             ...changes,
             conversationRevision: current.conversationRevision + revisionStep,
           });
@@ -150,10 +155,10 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
           ({ mutation }) => mutation.id !== mutationId,
         );
         await writeEntries(storage, { [KEYS.rejections]: rejections });
-        publish({ rejections });
+        publishChanges({ rejections });
       }),
 
-    dismissWriteFailure: () => publish({ writeFailureCount: 0 }),
+    dismissWriteFailure: () => publishChanges({ writeFailureCount: 0 }),
 
     /** Sets or, with undefined, removes a value. Memory changes at once, so typing never lags. */
     setValue<Value>(
@@ -166,7 +171,7 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
       } else {
         values.set(key, value);
       }
-      publish({ values });
+      publishChanges({ values });
       return runWrite(async current => {
         const latest = current.values.get(key);
         await (latest === undefined
@@ -192,7 +197,8 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
     },
 
     /** Drops the records so that the next pull starts from 0. The outbox and drafts stay. */
-    dropRecords: () => runWrite(async () => publish(await removeRecords())),
+    dropRecords: () =>
+      runWrite(async () => publishChanges(await removeRecords())),
 
     /** Removes everything of the current user. */
     clear: () =>
@@ -207,7 +213,7 @@ export async function openLocalDatabase(storage: KeyValueStorage) {
         const values = new Map(
           [...state.get().values].filter(([key]) => isDeviceKey(key)),
         );
-        publish({ ...changes, outbox: [], rejections: [], values });
+        publishChanges({ ...changes, outbox: [], rejections: [], values });
       }),
   };
 }

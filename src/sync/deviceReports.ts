@@ -7,7 +7,7 @@ import { createMutation } from './createMutation';
 export type DeviceField = 'pushToken' | 'timeZone';
 
 /** The value that this device last had for a field, and the user it was reported for. */
-export type DeviceReport = { userId: string; value: string };
+type DeviceReport = { userId: string; value: string };
 
 export function getDeviceReportKey(field: DeviceField): ValueKey<DeviceReport> {
   return buildUserKey(`deviceReport/${field}`);

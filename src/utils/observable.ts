@@ -3,7 +3,7 @@ export type ReadonlyObservable<Value> = {
   subscribe(listener: () => void): () => void;
 };
 
-export type Observable<Value> = ReadonlyObservable<Value> & {
+type Observable<Value> = ReadonlyObservable<Value> & {
   set(value: Value): void;
 };
 

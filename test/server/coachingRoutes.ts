@@ -16,7 +16,7 @@ export const COACH_QUESTION = 'What does another month of waiting cost?';
 export const TRANSCRIPT = 'I spend three hours a day in the inbox.';
 
 /** The coach is ready, and leans towards an option, from this user message on. */
-export const READY_MESSAGE_COUNT = 3;
+const READY_MESSAGE_COUNT = 3;
 
 export const READY_SUMMARY: Summary = {
   title: 'Raise the team plan to $49',

@@ -17,13 +17,13 @@ export function createServerData() {
   const listeners = new Set<() => void>();
   let lastVersion = 0;
 
-  function put(kind: string, id: string, record) {
+  function putRecord(kind: string, id: string, record) {
     entries.delete(id);
     entries.set(id, { kind, record, version: ++lastVersion });
     listeners.forEach(listener => listener());
   }
 
-  const list = (kind: string, since = 0) =>
+  const listRecords = (kind: string, since = 0) =>
     [...entries.values()]
       .filter(entry => entry.kind === kind && entry.version > since)
       .map(entry => entry.record);
@@ -60,16 +60,17 @@ export function createServerData() {
     getVersion: () => lastVersion,
     getUser: (): User => entries.get('user')?.record,
     updateUser: (fields: Partial<User>) =>
-      put('user', 'user', { ...data.getUser(), ...fields }),
+      putRecord('user', 'user', { ...data.getUser(), ...fields }),
     getDecision: (id: string): Decision | undefined =>
-      list('decision').find(item => item.id === id),
-    listDecisions: (): Decision[] => list('decision'),
-    putDecision: (decision: Decision) => put('decision', decision.id, decision),
-    deleteDecision: (id: string) => put('deletion', id, id),
-    isDeleted: (id: string) => list('deletion').includes(id),
+      listRecords('decision').find(item => item.id === id),
+    listDecisions: (): Decision[] => listRecords('decision'),
+    putDecision: (decision: Decision) =>
+      putRecord('decision', decision.id, decision),
+    deleteDecision: (id: string) => putRecord('deletion', id, id),
+    isDeleted: (id: string) => listRecords('deletion').includes(id),
     listMessages: (decisionId: string): Message[] =>
-      list('message').filter(item => item.decisionId === decisionId),
-    putMessage: (message: Message) => put('message', message.id, message),
+      listRecords('message').filter(item => item.decisionId === decisionId),
+    putMessage: (message: Message) => putRecord('message', message.id, message),
 
     push(mutation: Mutation) {
       if (!rejectionCodes.has(mutation.id)) {
@@ -84,10 +85,10 @@ export function createServerData() {
       hasMore: false,
       epoch: data.epoch,
       changes: {
-        user: list('user', since)[0] ?? null,
-        decisions: list('decision', since),
-        messages: list('message', since),
-        deletedDecisionIds: list('deletion', since),
+        user: listRecords('user', since)[0] ?? null,
+        decisions: listRecords('decision', since),
+        messages: listRecords('message', since),
+        deletedDecisionIds: listRecords('deletion', since),
       },
     }),
 

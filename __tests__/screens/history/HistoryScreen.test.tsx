@@ -26,7 +26,7 @@ async function renderHistory(decisions, options) {
   return app;
 }
 
-async function search(query) {
+async function searchHistory(query) {
   await press('Search');
   await typeText('Search your record', query);
 }
@@ -202,7 +202,7 @@ describe('search', () => {
   test('lists only the matches', async () => {
     await renderHistory(buildMixedHistory());
 
-    await search('CAFE');
+    await searchHistory('CAFE');
 
     expect(screen.getByText('Close the café')).toBeOnTheScreen();
     expect(screen.queryByText('Build the mobile app')).toBeNull();
@@ -211,7 +211,7 @@ describe('search', () => {
   test('quotes a match outside the title', async () => {
     await renderHistory([buildClosedDecision({}, { note: 'Zoë agreed.' })]);
 
-    await search('zoe');
+    await searchHistory('zoe');
 
     expect(screen.getByText('Zoë agreed.')).toBeOnTheScreen();
   });
@@ -219,7 +219,7 @@ describe('search', () => {
   test('says when nothing matches', async () => {
     await renderHistory(buildMixedHistory());
 
-    await search('zebra');
+    await searchHistory('zebra');
 
     expect(screen.getByText('No matches')).toBeOnTheScreen();
   });
@@ -227,7 +227,7 @@ describe('search', () => {
   test('offers to search beyond the filter', async () => {
     await renderHistory(buildMixedHistory());
     await press('Reopened', 'radio');
-    await search('cafe');
+    await searchHistory('cafe');
 
     await press('Search all');
 
@@ -236,7 +236,7 @@ describe('search', () => {
 
   test('lists everything again once closed', async () => {
     await renderHistory(buildMixedHistory());
-    await search('zebra');
+    await searchHistory('zebra');
 
     await press('Close search');
 

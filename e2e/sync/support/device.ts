@@ -11,7 +11,7 @@ import { createMemoryStorage } from '../../../test/createMemoryStorage';
 import { nodeTransport } from './nodeTransport';
 
 /** Stands between a device and the server. Each call of `send` delivers the request. */
-export type Interceptor = (
+type Interceptor = (
   send: () => Promise<AxiosResponse>,
   config: InternalAxiosRequestConfig,
 ) => Promise<AxiosResponse>;
@@ -108,7 +108,7 @@ export async function sendDirectRequest(device: Device, request) {
 }
 
 /** Reads all of the user's records from version 0, without the sync client. */
-export async function fetchServerState(device: Device) {
+async function fetchServerState(device: Device) {
   const pages = [];
   do {
     const params = { since: pages.at(-1)?.cursor ?? 0 };

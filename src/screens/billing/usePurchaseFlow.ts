@@ -52,7 +52,7 @@ export function usePurchaseFlow() {
   }
 
   /** While a payment is unverified, it verifies that one and never charges again. */
-  async function subscribe(): Promise<PurchaseNotice | null> {
+  async function buySubscription(): Promise<PurchaseNotice | null> {
     if (unverifiedPurchase) {
       return confirmPurchase(unverifiedPurchase);
     }
@@ -62,7 +62,7 @@ export function usePurchaseFlow() {
       : result.status;
   }
 
-  async function restore(): Promise<PurchaseNotice | null> {
+  async function restoreSubscription(): Promise<PurchaseNotice | null> {
     const purchase = await billing.restore();
     if (!purchase || !(await claimPurchase(purchase))) {
       return 'nothingToRestore';
@@ -74,8 +74,8 @@ export function usePurchaseFlow() {
   const flow = useMutation({
     mutationFn: (action: Action): Promise<PurchaseNotice | null> =>
       action === 'subscribe'
-        ? subscribe().catch(() => 'purchaseFailed')
-        : restore().catch(() => 'restoreFailed'),
+        ? buySubscription().catch(() => 'purchaseFailed')
+        : restoreSubscription().catch(() => 'restoreFailed'),
   });
   const notice = unverifiedPurchase ? 'unverified' : blocker ?? flow.data;
 

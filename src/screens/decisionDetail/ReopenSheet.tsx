@@ -78,7 +78,7 @@ function ReopenForm({ decision, onCancel, onReopened }: ReopenFormProps) {
     buildUserKey<string>(`reopenReason/${decision.id}`),
   );
   const [hasAttempted, setHasAttempted] = useState(false);
-  const { isSubmitted, submit } = useSubmission();
+  const { isSubmitted, submitMutation } = useSubmission();
   const error = getTextError('reopenReason', reason);
   const missingCount = TEXT_LIMITS.reopenReason.min - countCharacters(reason);
   const isErrorShown = !isSubmitted && (hasAttempted || missingCount <= 0);
@@ -88,7 +88,7 @@ function ReopenForm({ decision, onCancel, onReopened }: ReopenFormProps) {
     if (error) {
       return;
     }
-    const isStored = await submit({
+    const isStored = await submitMutation({
       type: 'reopenDecision',
       decisionId: decision.id,
       lockId: decision.lockId,

@@ -67,7 +67,7 @@ function TaskForm({
   // Once saved, the title stays in the field while the sheet closes.
   const [savedTitle, setSavedTitle] = useState<string | null>(null);
   const [hasAttempted, setHasAttempted] = useState(false);
-  const { isSubmitted, submit } = useSubmission();
+  const { isSubmitted, submitMutation } = useSubmission();
   const text = savedTitle ?? draft ?? task?.title ?? '';
   const error =
     getTextError('taskTitle', text) ??
@@ -82,8 +82,8 @@ function TaskForm({
   function submitTitle(title: string): Promise<boolean> {
     const fields = { decisionId: decision.id, title };
     return task
-      ? submit({ type: 'updateTask', taskId: task.id, ...fields })
-      : submit({ type: 'createTask', taskId: createUuid(), ...fields });
+      ? submitMutation({ type: 'updateTask', taskId: task.id, ...fields })
+      : submitMutation({ type: 'createTask', taskId: createUuid(), ...fields });
   }
 
   async function saveTask() {

@@ -32,7 +32,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'Lock' }];
 type HoldToLockButtonProps = {
   isLocked: boolean;
   /** Called when a press begins. The hold starts only if it returns true. */
-  validate(): boolean;
+  validateForm(): boolean;
   onHoldComplete(): void;
   /** Called instead of a hold when a screen reader activates the button. */
   onActivate(): void;
@@ -40,7 +40,7 @@ type HoldToLockButtonProps = {
 
 export function HoldToLockButton({
   isLocked,
-  validate,
+  validateForm,
   onHoldComplete,
   onActivate,
 }: HoldToLockButtonProps) {
@@ -78,7 +78,7 @@ export function HoldToLockButton({
   }));
 
   function startHold() {
-    if (!isLocked && validate()) {
+    if (!isLocked && validateForm()) {
       haptics.trigger('selection');
       setIsHeld(true);
     }

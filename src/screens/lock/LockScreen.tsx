@@ -48,7 +48,7 @@ function LockFormScreen({ decision }: { decision: Decision }) {
     isSubmitted,
     update,
     getError,
-    validate,
+    validateForm,
     lockDecision,
   } = useLockForm(decision, scrollToField);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -91,9 +91,9 @@ function LockFormScreen({ decision }: { decision: Decision }) {
       footer={
         <HoldToLockButton
           isLocked={isSubmitted}
-          validate={validate}
+          validateForm={validateForm}
           onHoldComplete={lockDecision}
-          onActivate={() => setIsConfirming(validate())}
+          onActivate={() => setIsConfirming(validateForm())}
         />
       }
     >

@@ -33,13 +33,13 @@ export function useLockForm(
     getTaskSuggestionKey(decision.id),
   );
   const [hasAttempted, setHasAttempted] = useState(false);
-  const { isSubmitted, submit } = useSubmission();
+  const { isSubmitted, submitMutation } = useSubmission();
   const resetToDecision = useResetToDecision(decision.id);
   const form = { ...buildInitialLockForm(decision, today), ...edits };
   const errors = getLockFormErrors(form, today);
 
   /** Reads the clock again, since midnight can pass during the hold. */
-  function validate(): boolean {
+  function validateForm(): boolean {
     const currentErrors = getLockFormErrors(form, toCalendarDate(Date.now()));
     const invalidName = LOCK_FIELD_NAMES.find(name => currentErrors[name]);
     setHasAttempted(true);
@@ -50,7 +50,7 @@ export function useLockForm(
   }
 
   async function lockDecision(): Promise<void> {
-    if (isSubmitted || !validate() || form.deadline === null) {
+    if (isSubmitted || !validateForm() || form.deadline === null) {
       return;
     }
     const id = createUuid();
@@ -60,7 +60,7 @@ export function useLockForm(
         ? { decisionId: decision.id, lockId: id }
         : undefined,
     );
-    const isStored = await submit({
+    const isStored = await submitMutation({
       type: 'lockDecision',
       id,
       decisionId: decision.id,
@@ -92,7 +92,7 @@ export function useLockForm(
       .join('\n\n'),
     today,
     isSubmitted,
-    validate,
+    validateForm,
     lockDecision,
     update: (changes: Partial<LockForm>) => setEdits({ ...edits, ...changes }),
     /** An empty field shows its error only after an attempt to lock. */

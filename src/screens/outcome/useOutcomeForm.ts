@@ -40,7 +40,7 @@ export function useOutcomeForm(
   );
   const form = restoreForm(storedForm ?? EMPTY_FORM, lockId);
   const [hasAttempted, setHasAttempted] = useState(false);
-  const { isSubmitted, submit } = useSubmission();
+  const { isSubmitted, submitMutation } = useSubmission();
   const { result, value, note } = form;
   const errors = {
     result: result === null ? 'Choose what happened.' : null,
@@ -59,7 +59,7 @@ export function useOutcomeForm(
     if (errors.note) {
       return onInvalid('note');
     }
-    const isStored = await submit({
+    const isStored = await submitMutation({
       type: 'closeDecision',
       decisionId: decision.id,
       lockId,

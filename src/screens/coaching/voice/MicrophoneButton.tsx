@@ -28,9 +28,9 @@ export function MicrophoneButton({ voice, isDisabled }: MicrophoneButtonProps) {
 
   function toggleRecording(): void {
     if (isRecording) {
-      voice.stop('finished');
+      voice.stopRecording('finished');
     } else if (!isDisabled) {
-      voice.start();
+      voice.startRecording();
     }
   }
 
@@ -45,20 +45,20 @@ export function MicrophoneButton({ voice, isDisabled }: MicrophoneButtonProps) {
       onAccessibilityTap={toggleRecording}
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === 'cancel'
-          ? voice.stop('cancelled')
+          ? voice.stopRecording('cancelled')
           : toggleRecording()
       }
       onStartShouldSetResponder={() => !isDisabled}
       onResponderGrant={event => {
         startXRef.current = event.nativeEvent.pageX;
-        voice.start();
+        voice.startRecording();
       }}
       onResponderMove={event => voice.setIsCancelArmed(isInCancelZone(event))}
       onResponderRelease={event =>
-        voice.stop(isInCancelZone(event) ? 'cancelled' : 'finished')
+        voice.stopRecording(isInCancelZone(event) ? 'cancelled' : 'finished')
       }
       onResponderTerminationRequest={() => false}
-      onResponderTerminate={() => voice.stop('finished')}
+      onResponderTerminate={() => voice.stopRecording('finished')}
       style={[
         styles.button,
         isRecording && styles.recording,

@@ -24,10 +24,7 @@ type RecordingStatus =
   | 'idle'
   | 'recording'
   | 'recorderFailed';
-export type VoiceStatus =
-  | RecordingStatus
-  | 'transcribing'
-  | 'transcriptionFailed';
+type VoiceStatus = RecordingStatus | 'transcribing' | 'transcriptionFailed';
 export type VoiceInput = ReturnType<typeof useVoiceInput>;
 
 /** Records a clip and transcribes it into the decision's draft. */
@@ -54,7 +51,7 @@ export function useVoiceInput(decisionId: string) {
     }
   }, [recordingStatus]);
 
-  async function start(): Promise<void> {
+  async function startRecording(): Promise<void> {
     if (stopRef.current) {
       return;
     }
@@ -99,8 +96,8 @@ export function useVoiceInput(decisionId: string) {
     /** True while releasing the button would cancel the recording. */
     isCancelArmed,
     setIsCancelArmed,
-    start,
-    stop: (reason: StopReason) => stopRef.current?.(reason),
+    startRecording,
+    stopRecording: (reason: StopReason) => stopRef.current?.(reason),
     retry: transcription.retry,
     /** Dismisses a notice, or discards a clip whose transcription failed. */
     reset() {
