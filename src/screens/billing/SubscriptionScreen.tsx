@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, CardGroup } from '../../components/Card';
-import { FirstPullOfflineBanner } from '../../components/FirstPullOfflineBanner';
 import { StackHeader } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
@@ -88,15 +87,12 @@ export function SubscriptionScreen({
 
 function PlanSkeleton() {
   return (
-    <>
-      <FirstPullOfflineBanner />
-      <View accessible role="progressbar" aria-label="Loading your plan">
-        <Card style={styles.skeleton}>
-          <Skeleton width="40%" height={20} />
-          <Skeleton width="85%" />
-        </Card>
-      </View>
-    </>
+    <View accessible role="progressbar" aria-label="Loading your plan">
+      <Card style={styles.skeleton}>
+        <Skeleton width="40%" height={20} />
+        <Skeleton width="85%" />
+      </Card>
+    </View>
   );
 }
 
