@@ -6,6 +6,7 @@ The statements are built once, because building one costs more than executing it
 from uuid import UUID
 
 from sqlalchemy import bindparam, literal, select, union_all
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from firmday.accounts.models import User
@@ -36,6 +37,17 @@ SELECT_VERSIONS = (
 
 
 async def pull_changes(engine: AsyncEngine, user_id: UUID, since: int) -> SyncPage:
+    try:
+        return await read_page(engine, user_id, since)
+    except DBAPIError as error:
+        # `/health` does not use this pool, so a pull is the first to find its dropped connections.
+        # SQLAlchemy has now discarded them all, and a read is safe to repeat.
+        if error.connection_invalidated:
+            return await read_page(engine, user_id, since)
+        raise
+
+
+async def read_page(engine: AsyncEngine, user_id: UUID, since: int) -> SyncPage:
     """`engine` is in autocommit mode: most pulls find nothing new and need no transaction."""
     async with engine.connect() as connection:
         result = await connection.execute(SELECT_LAST_VERSION, {"user_id": user_id})

@@ -91,3 +91,19 @@ async def test_dropped_idle_connections_fail_at_most_one_request(connection, dev
     statuses = [(await device.request("GET", "/sync")).status_code for _ in range(5)]
 
     assert statuses in ([503, 200, 200, 200, 200], [200] * 5)
+
+
+async def test_dropped_idle_connections_fail_at_most_one_push(connection, device):
+    await asyncio.gather(*(device.push() for _ in range(5)))
+    terminate_other_backends(connection)
+
+    statuses = [(await device.post("/sync", {"mutations": []})).status_code for _ in range(5)]
+
+    assert statuses in ([503, 200, 200, 200, 200], [200] * 5)
+
+
+async def test_pull_succeeds_after_its_idle_connection_was_dropped(connection, device):
+    await device.pull()
+    terminate_other_backends(connection)
+
+    assert (await device.request("GET", "/sync")).status_code == 200
