@@ -3,7 +3,7 @@ import type { Rejection } from '../domain/rejection';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import type { Decision, Mutation } from '../types/records';
 
-/** Increment it with a migration in `loadStoredData` whenever a stored shape changes. */
+/** Increment it with a migration in `loadStoredData` for any change but an optional addition. */
 const STORAGE_VERSION = 1;
 
 /** Android 11 and earlier allow 999 SQL variables in a statement, and each key is one. */

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { writeEntries } from '../../../src/storage/storageFormat';
 import type { Decision } from '../../../src/types/records';
 import { returnToForeground } from '../../../test/appState';
 import {
@@ -50,6 +51,22 @@ test('keeps only the note of a form that was filled in for an earlier lock', asy
 
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   expect(screen.getByDisplayValue('Ran out of time')).toBeOnTheScreen();
+});
+
+test('restores a stored form that has no lockId', async () => {
+  const decision = buildLockedDecision({ deadline: getDateIn(-2) });
+  const form = { result: 'not_done', value: 2, note: 'Ran out of time' };
+  const { getServerDecision } = await renderDecision(decision, {
+    prepare: ({ services }) =>
+      writeEntries(services.keyValueStorage, {
+        [`value/outcomeForm/${decision.id}`]: form,
+      }),
+  });
+  await press('Log outcome');
+
+  await press('Save outcome');
+
+  expect(getServerDecision().outcome).toMatchObject(form);
 });
 
 test('closes the decision and leads to Record', async () => {
